@@ -1,0 +1,41 @@
+import { clamp } from "@/utils/math";
+import type { Binding, Layer, SceneNumbers, Shape } from "./drawing";
+
+/** A layer with its bindings evaluated. */
+export interface LayerState {
+  x: number;
+  y: number;
+  rotationDeg: number;
+  scaleX: number;
+  scaleY: number;
+  opacity: number;
+  shapes: Shape[];
+}
+
+/** A name that is absent from `numbers` counts as 0. */
+export function evaluateBinding(binding: Binding, numbers: Partial<SceneNumbers>): number {
+  return binding.base + binding.factor * (binding.name ? (numbers[binding.name] ?? 0) : 0);
+}
+
+function selectShapes({ shapes, shapeIndex }: Layer, numbers: Partial<SceneNumbers>): Shape[] {
+  if (!shapeIndex) return shapes;
+  const index = clamp(Math.round(evaluateBinding(shapeIndex, numbers)), 0, shapes.length - 1);
+  return shapes.slice(index, index + 1);
+}
+
+export function getLayerState(layer: Layer, numbers: Partial<SceneNumbers>): LayerState {
+  const evaluate = (binding: Binding | undefined, defaultValue: number) =>
+    binding ? evaluateBinding(binding, numbers) : defaultValue;
+  return {
+    x: evaluate(layer.x, 0),
+    y: evaluate(layer.y, 0),
+    rotationDeg: evaluate(layer.rotationDeg, 0),
+    scaleX: evaluate(layer.scaleX, 1),
+    scaleY: evaluate(layer.scaleY, 1),
+    opacity: (layer.opacities ?? []).reduce(
+      (product, binding) => product * clamp(evaluateBinding(binding, numbers), 0, 1),
+      1,
+    ),
+    shapes: selectShapes(layer, numbers),
+  };
+}
