@@ -1,0 +1,109 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { findNearbyStations } from "@/almanac/tides/station";
+import { getTideHeightM, getUpcomingExtremes } from "@/almanac/tides/tideState";
+import { NOAA_FAULTS } from "@/dev/providers/controls";
+import { startProviders } from "@/dev/providers/providers";
+import { createNoaaTideSource } from "@/services/adapters/noaaTideSource";
+import { getDistanceKm } from "@/utils/coordinates";
+import { HOUR_MS } from "@/utils/time";
+
+const NOW = Date.parse("2027-01-07T00:05:00Z");
+const REFERENCE_STATION_ID = "9435380";
+
+let providers;
+let tideSource;
+let stations;
+
+function fetchReport(stationId) {
+  return tideSource.fetchPredictions(
+    stations.find(({ id }) => id === stationId),
+    NOW,
+  );
+}
+
+beforeAll(async () => {
+  providers = await startProviders();
+  tideSource = createNoaaTideSource(providers.url);
+  stations = await tideSource.fetchStations();
+});
+beforeEach(() => providers.reset());
+afterAll(() => providers.close());
+
+describe("a reference station", () => {
+  test("has an extreme before the present, even just after midnight UTC", async () => {
+    const { extremes } = await fetchReport(REFERENCE_STATION_ID);
+    expect(extremes[0].time).toBeLessThan(NOW);
+  });
+
+  test("has a 6-minute curve of 192 hours from the start of yesterday", async () => {
+    const { curve } = await fetchReport(REFERENCE_STATION_ID);
+    expect(curve).toMatchObject({ startTime: Date.parse("2027-01-06T00:00:00Z"), stepMs: 360_000 });
+    expect(curve.heightsM).toHaveLength(1921);
+  });
+
+  test("keeps its extremes when the curve request fails", async () => {
+    const { extremes } = await fetchReport(REFERENCE_STATION_ID);
+    providers.update({ noaa: { fault: "missingCurve" } });
+    expect(await fetchReport(REFERENCE_STATION_ID)).toEqual({ extremes, curve: null });
+  });
+});
+
+describe.each(["8533941", "TWC1983"])("the subordinate station %s", (stationId) => {
+  test("causes no curve request", async () => {
+    await fetchReport(stationId);
+    expect(providers.getState().callCounts).toMatchObject({ extremes: 1, curve: 0 });
+  });
+
+  test("has four upcoming extremes", async () => {
+    expect(getUpcomingExtremes(await fetchReport(stationId), NOW)).toHaveLength(4);
+  });
+
+  test("has a height for each of the next 48 hours", async () => {
+    const report = await fetchReport(stationId);
+    const heightsM = Array.from({ length: 49 }, (_, hour) =>
+      getTideHeightM(report, NOW + hour * HOUR_MS),
+    );
+    expect(heightsM).not.toContain(null);
+  });
+});
+
+describe("the station list", () => {
+  test("has a station near San Juan, Puerto Rico", () => {
+    const sanJuan = { lat: 18.47, lon: -66.11, countryCode: "PR" };
+    expect(findNearbyStations(stations, sanJuan)[0].distanceKm).toBeLessThan(5);
+  });
+
+  test("offers no station to Tijuana, although one is in range", () => {
+    const tijuana = { lat: 32.53, lon: -117.02 };
+    expect(findNearbyStations(stations, { ...tijuana, countryCode: "US" })).not.toEqual([]);
+    expect(findNearbyStations(stations, { ...tijuana, countryCode: "MX" })).toEqual([]);
+  });
+
+  test("gives the true distance to an Aleutian station across the antimeridian", () => {
+    const constantineHarbor = stations.find(({ lat, lon }) => lat > 51 && lat < 51.5 && lon > 179);
+    expect(getDistanceKm({ lat: 51.41, lon: -179.9 }, constantineHarbor)).toBeCloseTo(57, -1);
+  });
+});
+
+describe("a failing provider", () => {
+  test.each(NOAA_FAULTS.filter((fault) => fault !== "missingCurve"))(
+    "rejects the predictions on the fault %s",
+    async (fault) => {
+      providers.update({ noaa: { fault } });
+      await expect(fetchReport(REFERENCE_STATION_ID)).rejects.toThrow();
+    },
+  );
+
+  test.each(["reset", "403", "html", "truncated"])(
+    "rejects the list on the fault %s",
+    async (fault) => {
+      providers.update({ noaa: { fault } });
+      await expect(tideSource.fetchStations()).rejects.toThrow();
+    },
+  );
+
+  test("times out after 10 s", async () => {
+    providers.update({ noaa: { delayMs: 30_000 } });
+    await expect(fetchReport(REFERENCE_STATION_ID)).rejects.toThrow("timeout of 10000ms");
+  });
+});
