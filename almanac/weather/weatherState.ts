@@ -1,0 +1,53 @@
+import { getLocalDate, HOUR_MS, MINUTE_MS } from "@/utils/time";
+import type { DailyForecast, WeatherReading, WeatherReport } from "./report";
+
+/** The most specific data that a report holds for an instant. Only "current" is observed. */
+export type WeatherState =
+  ({ source: "current" | "hourly" } & WeatherReading) | ({ source: "daily" } & DailyForecast);
+
+export const STALE_AGE_MS = 60 * MINUTE_MS;
+export const SNAPSHOT_MAX_AGE_MS = 90 * MINUTE_MS;
+export const FORECAST_DAY_COUNT = 5;
+
+export function getFetchTime(report: WeatherReport): number {
+  return Date.parse(report.current.fetchedAt);
+}
+
+/** The age is absolute, so a report also counts as old after the clock is set back. */
+export function getReportAgeMs(report: WeatherReport, instant: number): number {
+  return Math.abs(instant - getFetchTime(report));
+}
+
+export function isReportStale(report: WeatherReport, instant: number): boolean {
+  return getReportAgeMs(report, instant) > STALE_AGE_MS;
+}
+
+/** Selects the snapshot, else the hour, else the day that covers `instant`; null when none does. */
+export function getWeatherState(
+  report: WeatherReport,
+  instant: number,
+  timezone: string,
+): WeatherState | null {
+  if (getReportAgeMs(report, instant) < SNAPSHOT_MAX_AGE_MS) {
+    return { source: "current", ...report.current };
+  }
+  const hour = report.hourly.find(({ time }) => {
+    const start = Date.parse(time);
+    return start <= instant && instant < start + HOUR_MS;
+  });
+  if (hour) return { source: "hourly", ...hour };
+
+  const today = getLocalDate(instant, timezone);
+  const day = report.daily.find(({ date }) => date === today);
+  return day ? { source: "daily", ...day } : null;
+}
+
+/** Returns up to five days, starting with the local date of `instant`. */
+export function getForecastDays(
+  report: WeatherReport,
+  instant: number,
+  timezone: string,
+): DailyForecast[] {
+  const today = getLocalDate(instant, timezone);
+  return report.daily.filter(({ date }) => date >= today).slice(0, FORECAST_DAY_COUNT);
+}
