@@ -1,0 +1,18 @@
+import type { BackgroundScheduler } from "./backgroundScheduler";
+import type { Device } from "./device";
+import type { Geocoder } from "./geocoder";
+import type { KeyValueStorage } from "./keyValueStorage";
+import type { LocationSource } from "./locationSource";
+import type { TideSource } from "./tideSource";
+import type { WeatherSource } from "./weatherSource";
+
+/** Every external dependency of the app. An entry point builds it and passes it to `startApp`. */
+export interface Services {
+  storage: KeyValueStorage;
+  device: Device;
+  location: LocationSource;
+  backgroundScheduler: BackgroundScheduler;
+  weather: WeatherSource;
+  geocoder: Geocoder;
+  tides: TideSource;
+}
