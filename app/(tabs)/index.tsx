@@ -1,0 +1,5 @@
+import { LocatingScreen } from "@/components/LocatingScreen";
+
+export default function TodayRoute() {
+  return <LocatingScreen title="Today" />;
+}

@@ -1,0 +1,38 @@
+import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular";
+import { useFonts } from "expo-font";
+import { Stack, type ErrorBoundaryProps } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { ErrorScreen } from "@/components/ErrorScreen";
+import { StorageNotice } from "@/components/StorageNotice";
+import { COLORS, FONT_FAMILY } from "@/components/theme";
+import { useStorageStatus } from "@/contexts/useStorageStatus";
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <ErrorScreen title="Something went wrong" onRetry={retry} />;
+}
+
+export default function RootLayout() {
+  // Native builds embed the font, so the first render does not wait for this.
+  useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
+  const { loadStatus, retryLoad } = useStorageStatus();
+
+  return (
+    <View style={styles.root}>
+      <StatusBar style="light" />
+      <StorageNotice />
+      {loadStatus === "failed" && (
+        <ErrorScreen title="Couldn’t open your saved data" onRetry={retryLoad} />
+      )}
+      {loadStatus === "loaded" && (
+        <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: COLORS.background },
+});

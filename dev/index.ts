@@ -1,0 +1,4 @@
+import { createCommonServices } from "@/services/adapters/commonServices";
+import { startApp } from "@/start";
+
+startApp({ ...createCommonServices() });
