@@ -1,0 +1,94 @@
+import KDBush from "kdbush";
+import { type CityRow, readCityRows } from "./geonamesFiles";
+import { KeyIndex } from "./keyIndex";
+import { loadPostalTowns, type PostalTown } from "./postalTowns";
+import { RegionIndex } from "./regions";
+import { getSearchKeys, splitWords } from "./searchKeys";
+import { MIN_POPULATION, type Town } from "./town";
+
+export interface SearchIndex {
+  towns: Town[];
+  regions: RegionIndex;
+  names: KeyIndex<Town>;
+  /** Translations, former names, airport codes and trailing words ("vegas"). */
+  alternateNames: KeyIndex<Town>;
+}
+
+/** Immutable once loaded. */
+export interface PlaceIndex extends SearchIndex {
+  /** Item ids are indexes into `towns`. */
+  spatialIndex: KDBush;
+}
+
+// Bounds the index's memory and load time.
+const MIN_POPULATION_FOR_ALTERNATE_NAMES = 50_000;
+const HISTORICAL_FEATURE_CODES = ["PPLH", "PPLCH", "PPLQ", "PPLW"];
+const NEIGHBORHOOD_FEATURE_CODE = "PPLX";
+
+function addAlternateNames(index: SearchIndex, town: Town, alternateNames: string[]): void {
+  for (const alternateName of alternateNames) {
+    index.alternateNames.add(getSearchKeys(splitWords(alternateName)), town);
+  }
+  const words = splitWords(town.name);
+  for (let start = 1; start < words.length; start++) {
+    index.alternateNames.add(getSearchKeys(words.slice(start)), town);
+  }
+  // Initials in common use ("NYC", "LA") rank as the name itself.
+  const initials = words.map((word) => word[0]).join("");
+  if (alternateNames.includes(initials.toUpperCase())) index.names.add([initials], town);
+}
+
+function addCity(index: SearchIndex, row: CityRow): void {
+  const [, name, asciiName, alternateNames, lat, lon, , featureCode, ...remainingFields] = row;
+  const [countryCode, , regionCode, countyCode, , , population] = remainingFields;
+  if (HISTORICAL_FEATURE_CODES.includes(featureCode)) return;
+
+  const town: Town = {
+    name,
+    lat: Number(lat),
+    lon: Number(lon),
+    region: index.regions.getRegion(countryCode, regionCode),
+    countyCode,
+    population: Math.max(Number(population), MIN_POPULATION),
+    isNeighborhood: featureCode === NEIGHBORHOOD_FEATURE_CODE,
+  };
+  index.towns.push(town);
+  index.names.add(getSearchKeys(splitWords(name)), town);
+  if (asciiName !== name) index.names.add(getSearchKeys(splitWords(asciiName)), town);
+  if (town.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES) {
+    addAlternateNames(index, town, alternateNames.split(","));
+  }
+}
+
+/** Postal coordinates are less precise, so a name that the state already has is skipped. */
+function addPostalTown(index: SearchIndex, postalTown: PostalTown): void {
+  const { name, lat, lon, stateCode, countyCode } = postalTown;
+  const region = index.regions.getRegion("US", stateCode);
+  const keys = getSearchKeys(splitWords(name));
+  const namesakes = keys.flatMap((key) => [
+    ...index.names.findExact(key),
+    ...index.alternateNames.findExact(key),
+  ]);
+  if (namesakes.some((namesake) => namesake.region === region)) return;
+
+  const population = MIN_POPULATION;
+  const town: Town = { name, lat, lon, region, countyCode, population, isNeighborhood: false };
+  index.towns.push(town);
+  index.names.add(keys, town);
+}
+
+/** Indexes GeoNames' cities of 500 or more people, plus smaller U.S. towns with a ZIP code. */
+export async function loadPlaceIndex(): Promise<PlaceIndex> {
+  const index: SearchIndex = {
+    towns: [],
+    regions: new RegionIndex(),
+    names: new KeyIndex(),
+    alternateNames: new KeyIndex(),
+  };
+  for (const row of await readCityRows()) addCity(index, row);
+  for (const postalTown of await loadPostalTowns()) addPostalTown(index, postalTown);
+
+  const spatialIndex = new KDBush(index.towns.length);
+  for (const { lon, lat } of index.towns) spatialIndex.add(lon, lat);
+  return { ...index, spatialIndex: spatialIndex.finish() };
+}
