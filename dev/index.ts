@@ -1,4 +1,11 @@
+import { registerRootComponent } from "expo";
+import { lazy } from "react";
+import { Platform } from "react-native";
 import { createCommonServices } from "@/services/adapters/commonServices";
 import { startApp } from "@/start";
 
-startApp({ ...createCommonServices() });
+if (Platform.OS === "web" && window.location.pathname.startsWith("/workbench")) {
+  registerRootComponent(lazy(() => import("./workbench/Workbench")));
+} else {
+  startApp({ ...createCommonServices() });
+}

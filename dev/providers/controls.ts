@@ -1,5 +1,6 @@
 // The settings of the provider stand-ins. The workbench imports this file, so it is free of Node.
 import * as v from "valibot";
+import { MINUTE_MS } from "@/utils/time";
 
 const TRANSPORT_FAULTS = ["reset", "401", "403", "429", "500", "html", "truncated"] as const;
 export const WEATHERKIT_FAULTS = [
@@ -19,6 +20,8 @@ const weatherKitControlsSchema = v.strictObject({
   conditionCode: v.nullable(v.string()),
   /** The current temperature. The forecast shifts by the same difference. */
   tempC: v.nullable(v.number()),
+  /** How long the current weather is valid, and so how long the server caches it. */
+  lifetimeMs: v.pipe(v.number(), v.minValue(0)),
 });
 
 const noaaControlsSchema = v.strictObject({
@@ -50,7 +53,13 @@ export interface ControlState {
 export function createControlState(): ControlState {
   return {
     clockOffsetMs: 0,
-    weatherKit: { delayMs: 0, fault: null, conditionCode: null, tempC: null },
+    weatherKit: {
+      delayMs: 0,
+      fault: null,
+      conditionCode: null,
+      tempC: null,
+      lifetimeMs: 5 * MINUTE_MS,
+    },
     noaa: { delayMs: 0, fault: null },
     callCounts: { weather: 0, attribution: 0, stations: 0, extremes: 0, curve: 0 },
   };

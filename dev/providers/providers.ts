@@ -24,17 +24,14 @@ export interface Providers {
   update(update: ControlUpdate): void;
   /** Restores the default controls, the system clock and zero call counts. */
   reset(): void;
+  /** Drops open connections, which ends the requests that `delayMs` is holding. */
+  closeConnections(): void;
   close(): Promise<void>;
 }
 
-function resetControls(state: ControlState): ControlState {
-  return Object.assign(state, createControlState());
-}
-
 async function addControlRoutes(app: FastifyInstance, { state }: { state: ControlState }) {
-  await app.register(fastifyCors, { methods: ["GET", "PATCH", "DELETE"] });
+  await app.register(fastifyCors, { methods: ["GET", "PATCH"] });
   app.get("/control", () => state);
-  app.delete("/control", () => resetControls(state));
   app.patch("/control", (request, reply) => {
     const parsed = v.safeParse(controlUpdateSchema, request.body);
     if (!parsed.success) return reply.code(400).send({ message: v.summarize(parsed.issues) });
@@ -59,7 +56,8 @@ export async function startProviders({ port = 0, host = "127.0.0.1" } = {}): Pro
     getNow: () => getBackendNow(state),
     getState: () => structuredClone(state),
     update: (update) => void applyControlUpdate(state, update),
-    reset: () => void resetControls(state),
+    reset: () => void Object.assign(state, createControlState()),
+    closeConnections: () => app.server.closeAllConnections(),
     close: () => app.close(),
   };
 }

@@ -4,12 +4,13 @@ import type { Observer } from "@/almanac/sky/observer";
 import { getSunState } from "@/almanac/sky/sun";
 import { getSunTimes } from "@/almanac/sky/sunTimes";
 import { toRadians } from "@/utils/math";
-import { addDays, getDayStart, getLocalDate, HOUR_MS, MINUTE_MS, type IsoDate } from "@/utils/time";
+import { addDays, getDayStart, getLocalDate, HOUR_MS, type IsoDate } from "@/utils/time";
 import { sampleWeather, type WeatherOverrides, type WeatherSample } from "./weatherModel";
 
 export interface DataSetRequest {
   observer: Observer;
   now: number;
+  currentLifetimeMs: number;
   hourlyStart: number;
   hourlyEnd: number;
   overrides: WeatherOverrides;
@@ -126,7 +127,7 @@ export function buildCurrentWeather(request: DataSetRequest) {
   const { observer, now, overrides } = request;
   return {
     name: "CurrentWeather",
-    metadata: buildMetadata(request, 5 * MINUTE_MS),
+    metadata: buildMetadata(request, request.currentLifetimeMs),
     asOf: formatTimestamp(now),
     ...buildConditions(observer, now, sampleWeather(observer, now, overrides)),
   };

@@ -61,13 +61,14 @@ function buildWeatherResponse(request: FastifyRequest, state: ControlState): Pro
   if (!parsed.success) return buildErrorResponse(request, 400);
 
   const { params: position, query } = parsed.output;
-  const { conditionCode, tempC, fault } = state.weatherKit;
+  const { conditionCode, tempC, lifetimeMs, fault } = state.weatherKit;
   const now = getBackendNow(state);
   const { temperature } = sampleWeather(position, now, { conditionCode, tempOffsetC: 0 });
   const hourlyStart = query.hourlyStart ?? now;
   const dataSetRequest: DataSetRequest = {
     observer: { ...position, timezone: query.timezone },
     now,
+    currentLifetimeMs: lifetimeMs,
     hourlyStart,
     hourlyEnd: Math.min(query.hourlyEnd ?? Infinity, hourlyStart + DAY_COUNT * DAY_MS),
     overrides: { conditionCode, tempOffsetC: tempC === null ? 0 : tempC - temperature },

@@ -1,0 +1,6 @@
+import { lazy } from "react";
+
+/** The URL's fragment selects a panel by title; the default is the first. */
+export const PANELS = [
+  { title: "Stand-ins", Panel: lazy(() => import("./StandInsPanel")) },
+] as const;
