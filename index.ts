@@ -1,4 +1,5 @@
 import { createCommonServices } from "@/services/adapters/commonServices";
+import { createPhoneServices } from "@/services/adapters/phoneServices";
 import { startApp } from "./start";
 
-startApp({ ...createCommonServices() });
+startApp({ ...createCommonServices(), ...createPhoneServices() });

@@ -1,4 +1,5 @@
 import { createMinuteClock, type MinuteClock } from "./minuteClock";
+import { PurchaseManager } from "./purchase/purchaseManager";
 import { LocationTracker } from "./refresh/locationTracker";
 import { PlaceRefresher } from "./refresh/placeRefresher";
 import { PERIODIC_MAX_AGE_MS } from "./refresh/policy";
@@ -18,6 +19,8 @@ export interface Runtime {
   stationCatalog: StationCatalog;
   locationTracker: LocationTracker;
   refreshScheduler: RefreshScheduler;
+  /** Null when `services.billing` is. */
+  purchaseManager: PurchaseManager | null;
 }
 
 /** Wires the store to `services`, starts loading it and defines the background task. */
@@ -35,6 +38,7 @@ export function startRuntime(services: Services): Runtime {
     placeRefresher,
     locationTracker,
   );
+  const purchaseManager = services.billing && new PurchaseManager(store, services.billing);
 
   const initialLoad = persistence.loadState();
   services.device.observeForeground((isForeground) => store.setState({ isForeground }));
@@ -48,5 +52,14 @@ export function startRuntime(services: Services): Runtime {
     await persistence.saveChanges();
   }, PERIODIC_MAX_AGE_MS);
 
-  return { services, store, clock, persistence, stationCatalog, locationTracker, refreshScheduler };
+  return {
+    services,
+    store,
+    clock,
+    persistence,
+    stationCatalog,
+    locationTracker,
+    refreshScheduler,
+    purchaseManager,
+  };
 }

@@ -3,7 +3,9 @@ import type { Device } from "./device";
 import type { Geocoder } from "./geocoder";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationSource } from "./locationSource";
+import type { Billing } from "./purchase/billing";
 import type { TideSource } from "./tideSource";
+import type { WallpaperServices } from "./wallpaper/wallpaperServices";
 import type { WeatherSource } from "./weatherSource";
 
 /** Every external dependency of the app. An entry point builds it and passes it to `startApp`. */
@@ -15,4 +17,8 @@ export interface Services {
   weather: WeatherSource;
   geocoder: Geocoder;
   tides: TideSource;
+  /** Null where there is no app store. */
+  billing: Billing | null;
+  /** Null where there is no photo library. */
+  wallpapers: WallpaperServices | null;
 }

@@ -3,4 +3,5 @@ import { lazy } from "react";
 /** The URL's fragment selects a panel by title; the default is the first. */
 export const PANELS = [
   { title: "Stand-ins", Panel: lazy(() => import("./StandInsPanel")) },
+  { title: "Purchase and photos", Panel: lazy(() => import("./PhoneControlsPanel")) },
 ] as const;
