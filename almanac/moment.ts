@@ -4,7 +4,7 @@ import { getSunState, type SunState } from "./sky/sun";
 import type { TideReport } from "./tides/report";
 import { getTideState, type TideState } from "./tides/tideState";
 import type { WeatherReport } from "./weather/report";
-import { getWeatherState, type WeatherState } from "./weather/weatherState";
+import { getForecastState, getWeatherState, type WeatherState } from "./weather/weatherState";
 
 /** The cached data of one place. */
 export interface PlaceReports {
@@ -29,4 +29,14 @@ export function getMoment(observer: Observer, reports: PlaceReports, instant: nu
     weather: reports.weather && getWeatherState(reports.weather, instant, observer.timezone),
     tide: reports.tides && getTideState(reports.tides, instant),
   };
+}
+
+/** Like `getMoment`, but never uses the snapshot: for an `instant` that has not yet come. */
+export function getForecastMoment(
+  observer: Observer,
+  reports: PlaceReports,
+  instant: number,
+): Moment {
+  const weather = reports.weather && getForecastState(reports.weather, instant, observer.timezone);
+  return { ...getMoment(observer, { ...reports, weather: null }, instant), weather };
 }

@@ -22,15 +22,12 @@ export function isReportStale(report: WeatherReport, instant: number): boolean {
   return getReportAgeMs(report, instant) > STALE_AGE_MS;
 }
 
-/** Selects the snapshot, else the hour, else the day that covers `instant`; null when none does. */
-export function getWeatherState(
+/** Selects the hour, else the day, that covers `instant`; null when neither does. */
+export function getForecastState(
   report: WeatherReport,
   instant: number,
   timezone: string,
 ): WeatherState | null {
-  if (getReportAgeMs(report, instant) < SNAPSHOT_MAX_AGE_MS) {
-    return { source: "current", ...report.current };
-  }
   const hour = report.hourly.find(({ time }) => {
     const start = Date.parse(time);
     return start <= instant && instant < start + HOUR_MS;
@@ -40,6 +37,17 @@ export function getWeatherState(
   const today = getLocalDate(instant, timezone);
   const day = report.daily.find(({ date }) => date === today);
   return day ? { source: "daily", ...day } : null;
+}
+
+/** Selects the snapshot for 90 minutes after the fetch, and the forecast from then on. */
+export function getWeatherState(
+  report: WeatherReport,
+  instant: number,
+  timezone: string,
+): WeatherState | null {
+  return getReportAgeMs(report, instant) < SNAPSHOT_MAX_AGE_MS
+    ? { source: "current", ...report.current }
+    : getForecastState(report, instant, timezone);
 }
 
 /** Returns up to five days, starting with the local date of `instant`. */
