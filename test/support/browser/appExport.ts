@@ -1,0 +1,43 @@
+import { once } from "node:events";
+import { existsSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { DEV_DIRECTORY, spawnExpoCli } from "@/dev/launcher/expoCli";
+import { NOAA_ORIGIN, SERVER_ORIGIN } from "./origins";
+
+// Metro keeps its cache in TMPDIR and leaves the inlined EXPO_PUBLIC_* values out of its keys, so
+// test exports need a cache of their own: a shared one would put test origins in a real build.
+const METRO_CACHE_DIRECTORY = path.join(tmpdir(), "ebbsky-test-metro");
+
+/** Creates a directory that is deleted when this process exits. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), "ebbsky-export-"));
+  process.on("exit", () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** Runs `expo export` with the test origins on the Expo root in `rootDirectory`. */
+export async function exportApp(rootDirectory: string, outputDirectory: string, args: string[]) {
+  mkdirSync(METRO_CACHE_DIRECTORY, { recursive: true });
+  const expo = spawnExpoCli(["export", "--output-dir", outputDirectory, ...args], rootDirectory, {
+    TMPDIR: METRO_CACHE_DIRECTORY,
+    EXPO_PUBLIC_SERVER_URL: SERVER_ORIGIN,
+    EXPO_PUBLIC_NOAA_URL: NOAA_ORIGIN,
+  });
+  const [exitCode] = await once(expo, "exit");
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
+}
+
+/**
+ * Returns the directory of the dev entry's optimized web export: `WEB_EXPORT_DIR`, or else a
+ * temporary one that child processes inherit. Builds the export unless the directory holds one.
+ */
+export async function prepareWebExport(): Promise<string> {
+  process.env.WEB_EXPORT_DIR ||= createTemporaryDirectory();
+  // A subdirectory, because `expo export` deletes the contents of its output directory.
+  const directory = path.resolve(process.env.WEB_EXPORT_DIR, "ebbsky-web");
+  if (!existsSync(path.join(directory, "index.html"))) {
+    await exportApp(DEV_DIRECTORY, directory, ["--platform", "web"]);
+  }
+  return directory;
+}
