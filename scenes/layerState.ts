@@ -39,3 +39,8 @@ export function getLayerState(layer: Layer, numbers: Partial<SceneNumbers>): Lay
     shapes: selectShapes(layer, numbers),
   };
 }
+
+/** Returns the layer's transform in SVG syntax. */
+export function formatTransform({ x, y, rotationDeg, scaleX, scaleY }: LayerState): string {
+  return `translate(${x} ${y}) rotate(${rotationDeg}) scale(${scaleX} ${scaleY})`;
+}

@@ -1,0 +1,105 @@
+// The moments and frames that the contact sheets, the gallery and the scene tests draw.
+import type { Moment } from "@/almanac/moment";
+import { getIllumination, getMoonPhaseName } from "@/almanac/sky/moon";
+import { getSolarPhase } from "@/almanac/sky/sun";
+import type { Frame, Rect } from "@/scenes/drawing";
+
+export const SAMPLE_LATITUDE = 44.6;
+
+/** The five solar phases, then the other side of golden hour and a blend of two phases. */
+export const SAMPLE_SUNS = {
+  dawn: { elevationDeg: 0.8, azimuthDeg: 100 },
+  day: { elevationDeg: 38, azimuthDeg: 130 },
+  golden: { elevationDeg: 9.5, azimuthDeg: 250 },
+  dusk: { elevationDeg: -2.5, azimuthDeg: 262 },
+  night: { elevationDeg: -30, azimuthDeg: 300 },
+  morning: { elevationDeg: 10, azimuthDeg: 110 },
+  twilight: { elevationDeg: -6, azimuthDeg: 266 },
+};
+
+export type SampleLight = keyof typeof SAMPLE_SUNS;
+export const SAMPLE_LIGHTS = Object.keys(SAMPLE_SUNS) as SampleLight[];
+
+/** Text regions are fractions of the frame. */
+function createFrame(
+  width: number,
+  height: number,
+  detail: Frame["detail"],
+  ...regions: Rect[]
+): Frame {
+  const textRegions = regions.map((region) => ({
+    x: region.x * width,
+    y: region.y * height,
+    width: region.width * width,
+    height: region.height * height,
+  }));
+  return { width, height, detail, textRegions };
+}
+
+const HEADER = { x: 0, y: 0, width: 1, height: 0.42 };
+const SIDEBAR = { x: 0, y: 0, width: 0.45, height: 0.6 };
+const FOOTER = { x: 0, y: 0.86, width: 1, height: 0.14 };
+
+export const SAMPLE_FRAMES = {
+  phone: createFrame(390, 780, "full", HEADER),
+  smallPhone: createFrame(320, 510, "full", { ...HEADER, height: 0.55 }),
+  wallpaper: createFrame(390, 844, "full"),
+  tablet: createFrame(820, 1120, "full", HEADER),
+  square: createFrame(400, 400, "full"),
+  phoneSideways: createFrame(844, 390, "full", SIDEBAR),
+  desktop: createFrame(1280, 740, "full", SIDEBAR),
+  stage: createFrame(1500, 510, "full"),
+  watch: createFrame(198, 242, "glance", { ...HEADER, width: 0.65 }, FOOTER),
+  smallWidget: createFrame(158, 158, "glance", { ...HEADER, width: 0.6 }),
+  mediumWidget: createFrame(338, 158, "glance", { ...SIDEBAR, width: 0.35 }),
+};
+
+export type SampleCrop = keyof typeof SAMPLE_FRAMES;
+export const SAMPLE_CROPS = Object.keys(SAMPLE_FRAMES) as SampleCrop[];
+
+export interface SampleConditions {
+  light: SampleLight;
+  conditionCode?: string;
+  tideLevel?: number;
+  /** 0 new, 0.5 full. */
+  moonPhase?: number;
+}
+
+/** The moon is up whenever the sun is down. */
+export function createSampleMoment({
+  light,
+  conditionCode = "MostlyClear",
+  tideLevel = 0.5,
+  moonPhase = 0.36,
+}: SampleConditions): Moment {
+  const sun = SAMPLE_SUNS[light];
+  const isRising = sun.azimuthDeg < 180;
+  return {
+    instant: 0,
+    sun: { ...sun, isRising, phase: getSolarPhase(sun.elevationDeg, isRising) },
+    moon: {
+      elevationDeg: sun.elevationDeg < 0 ? 24 - sun.elevationDeg : -20,
+      azimuthDeg: 125,
+      phase: moonPhase,
+      illumination: getIllumination(moonPhase),
+      name: getMoonPhaseName(moonPhase),
+      brightLimbAngleDeg: moonPhase < 0.5 ? 65 : 245,
+      northAngleDeg: 335,
+    },
+    weather: {
+      source: "current",
+      conditionCode,
+      tempC: 10,
+      windKph: 22,
+      windDirDeg: 290,
+      humidityPct: 70,
+      precipChancePct: 10,
+    },
+    tide: {
+      heightM: tideLevel * 3,
+      level: tideLevel,
+      isRising: true,
+      nextExtreme: { time: 0, heightM: 3, type: "H" },
+    },
+  };
+}

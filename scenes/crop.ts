@@ -1,0 +1,94 @@
+import { clamp } from "@/utils/math";
+import type { Frame, Rect } from "./drawing";
+import { STAGE_HEIGHT, STAGE_WIDTH, type Landscape } from "./landscape";
+
+/** The text regions of a frame, by how the picture makes room for them. */
+export interface TextLayout {
+  /** Text at the top of an upright frame. The subject moves below it. */
+  header?: Rect;
+  /** Text at the side of a wide frame. The subject moves to its right. */
+  sidebar?: Rect;
+  footer?: Rect;
+}
+
+/** How a frame shows the stage. Rectangles are in stage units. */
+export interface Crop {
+  /** The visible part of the stage. */
+  view: Rect;
+  /** Points per stage unit. */
+  scale: number;
+  text: TextLayout;
+  /** The range of the centers of the sun and the moon. Its bottom edge is the horizon. */
+  skyBand: Rect;
+}
+
+const MAX_UPRIGHT_ASPECT = 1.3;
+const MAX_HEADER_FRACTION = 0.66;
+const MIN_VIEW_WIDTH = 470;
+const MIN_SKY_ABOVE_SUBJECT = { full: 130, glance: 60 };
+const HEADER_CLEARANCE = { full: 40, glance: 5 };
+const MAX_SKY_BAND_WIDTH = 600;
+/** Exceeds the radius of the sun and of the moon. */
+const SKY_BAND_MARGIN = 40;
+
+function classifyTextRegions({ width, height, textRegions = [] }: Frame): TextLayout {
+  const footer = textRegions.find((region) => region.y >= height / 2);
+  const upper = textRegions.find((region) => region.y < height / 2);
+  const isHeader =
+    upper &&
+    width / height < MAX_UPRIGHT_ASPECT &&
+    upper.y + upper.height <= height * MAX_HEADER_FRACTION;
+  return isHeader ? { header: upper, footer } : { sidebar: upper, footer };
+}
+
+function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): Rect {
+  const aspect = frame.width / frame.height;
+  const bottom = frame.detail === "glance" ? subject.y + subject.height : STAGE_HEIGHT;
+  const groundHeight = bottom - subject.y;
+  const headerFraction = header ? (header.y + header.height) / frame.height : 0;
+  const preferredHeight = Math.max(
+    MIN_VIEW_WIDTH / aspect,
+    groundHeight + MIN_SKY_ABOVE_SUBJECT[frame.detail],
+    (groundHeight + HEADER_CLEARANCE[frame.detail]) / (1 - headerFraction),
+  );
+  const height = Math.min(preferredHeight, STAGE_WIDTH / aspect);
+  const width = height * aspect;
+
+  const sidebarFraction = sidebar ? (sidebar.x + sidebar.width) / frame.width : 0;
+  const centeredX = subject.x + subject.width / 2 - (width * (1 + sidebarFraction)) / 2;
+  const x = sidebar ? Math.max(centeredX, subject.x + subject.width - width) : centeredX;
+  // A frame that is too wide for the stage loses foreground, not the top of the subject.
+  const y = Math.min(bottom - height, subject.y - MIN_SKY_ABOVE_SUBJECT.glance);
+  return { x: clamp(x, 0, STAGE_WIDTH - width), y, width, height };
+}
+
+function getSkyBand(view: Rect, horizonY: number, { header, sidebar }: TextLayout): Rect {
+  const freeLeft = sidebar ? sidebar.x + sidebar.width + SKY_BAND_MARGIN : view.x;
+  const right = Math.min(
+    view.x + view.width - SKY_BAND_MARGIN,
+    (STAGE_WIDTH + MAX_SKY_BAND_WIDTH) / 2,
+  );
+  const left = Math.max(freeLeft + SKY_BAND_MARGIN, (STAGE_WIDTH - MAX_SKY_BAND_WIDTH) / 2);
+  const freeTop = header ? header.y + header.height : Math.max(view.y + 20, horizonY - 400);
+  const top = freeTop + SKY_BAND_MARGIN;
+  return { x: left, y: top, width: Math.max(0, right - left), height: horizonY - top };
+}
+
+export function getCrop({ subject, horizonY }: Landscape, frame: Frame): Crop {
+  const frameText = classifyTextRegions(frame);
+  const view = getView(subject, frame, frameText);
+  const scale = frame.height / view.height;
+  const toStageRect = (region?: Rect) =>
+    region && {
+      x: view.x + region.x / scale,
+      y: view.y + region.y / scale,
+      width: region.width / scale,
+      height: region.height / scale,
+    };
+  const text = {
+    header: toStageRect(frameText.header),
+    sidebar: toStageRect(frameText.sidebar),
+    footer: toStageRect(frameText.footer),
+  };
+  return { view, scale, text, skyBand: getSkyBand(view, horizonY, text) };
+}

@@ -1,0 +1,36 @@
+import type { Canvas } from "../canvas";
+import { createControl, type Outline, type Point } from "./outline";
+import { createRandom, scatterPositions } from "./random";
+
+/** (x, y) is the center of the roots. */
+export interface Tuft extends Point {
+  height: number;
+  bladeCount: number;
+  /** Offset of the tips relative to `height`. */
+  lean?: number;
+}
+
+function createBlades({ x, y, height, bladeCount, lean = 0.1 }: Tuft): Outline[] {
+  const random = createRandom(x);
+  return scatterPositions(random, -1, 1, bladeCount).map((spread) => {
+    const length = height * random(0.6, 1) * (1 - 0.3 * spread * spread);
+    const rootX = x + spread * height * 0.22;
+    const reach = length * (spread * 0.55 + lean + random(-0.12, 0.12));
+    const halfWidth = 0.6 + height * 0.017;
+    return [
+      { x: rootX - halfWidth, y },
+      createControl(rootX + reach * 0.15 - halfWidth, y - length * 0.65),
+      { x: rootX + reach, y: y - length },
+      createControl(rootX + reach * 0.15 + halfWidth, y - length * 0.62),
+      { x: rootX + halfWidth, y },
+    ];
+  });
+}
+
+/** Returns the blades of the visible tufts. A glance crop gets half of them. */
+export function createGrass(canvas: Canvas, tufts: Tuft[]): Outline[] {
+  const density = canvas.isGlance ? 0.5 : 1;
+  return tufts
+    .filter((tuft) => canvas.isInView(tuft.x, tuft.height))
+    .flatMap((tuft) => createBlades({ ...tuft, bladeCount: Math.ceil(tuft.bladeCount * density) }));
+}

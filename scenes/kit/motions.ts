@@ -1,0 +1,68 @@
+// Every motion starts from the pose in which its layer is drawn, so a still scene starts smoothly.
+import type { Keyframe, Motion } from "../drawing";
+
+export type Pose = Omit<Keyframe, "at">;
+
+const ORBIT_SEGMENT_COUNT = 16;
+
+/** Eases to `pose` and back. */
+export function createSwayMotion(pose: Pose, durationMs: number): Motion {
+  return {
+    durationMs,
+    easing: "ease-in-out",
+    keyframes: [{ at: 0 }, { ...pose, at: 0.5 }, { at: 1 }],
+  };
+}
+
+/** Follows an ellipse from its top, clockwise when `radiusX` is positive. */
+export function createOrbitMotion(radiusX: number, radiusY: number, durationMs: number): Motion {
+  const keyframes = Array.from({ length: ORBIT_SEGMENT_COUNT + 1 }, (_, index) => {
+    const at = index / ORBIT_SEGMENT_COUNT;
+    const angle = 2 * Math.PI * at;
+    return { at, x: radiusX * Math.sin(angle), y: radiusY * (1 - Math.cos(angle)) };
+  });
+  return { durationMs, easing: "linear", keyframes };
+}
+
+/**
+ * Travels to the offset `endX`, fades out, and fades in again at the offset `startX`.
+ * The two offsets must have opposite signs.
+ */
+export function createCrossingMotion(startX: number, endX: number, durationMs: number): Motion {
+  const wrapAt = endX / (endX - startX);
+  const remainder = 1 - wrapAt;
+  return {
+    durationMs,
+    easing: "linear",
+    keyframes: [
+      { at: 0 },
+      { at: wrapAt * 0.75, x: endX * 0.75 },
+      { at: wrapAt * 0.99, x: endX * 0.99, opacity: 0 },
+      { at: wrapAt, x: startX, opacity: 0 },
+      { at: 1 - remainder * 0.75, x: startX * 0.75 },
+      { at: 1 },
+    ],
+  };
+}
+
+/** For an `isTransient` layer: grows from `startPose`, then fades toward `endPose`, once a period. */
+export function createAppearanceMotion(
+  startPose: Pose,
+  endPose: Pose,
+  visibleMs: number,
+  periodMs: number,
+): Motion {
+  const visibleFraction = visibleMs / periodMs;
+  const startAt = (1 - visibleFraction) / 3;
+  return {
+    durationMs: periodMs,
+    easing: "ease-in-out",
+    keyframes: [
+      { ...startPose, at: 0, opacity: 0 },
+      { ...startPose, at: startAt, opacity: 0 },
+      { at: startAt + visibleFraction * 0.35 },
+      { ...endPose, at: startAt + visibleFraction, opacity: 0 },
+      { ...endPose, at: 1, opacity: 0 },
+    ],
+  };
+}

@@ -1,0 +1,19 @@
+import type { SceneId } from "@/almanac/sceneId";
+import type { Landscape } from "./landscape";
+import { coastal } from "./landscapes/coastal";
+
+// Metro's `inlineRequires` moves each import into its function, so that only the module of a
+// displayed landscape is evaluated.
+const LOADERS: Record<SceneId, () => Landscape> = {
+  beach: () => coastal,
+  coastal: () => coastal,
+  desert: () => coastal,
+  forest: () => coastal,
+  lake: () => coastal,
+  winter: () => coastal,
+  city: () => coastal,
+};
+
+export function getLandscape(sceneId: SceneId): Landscape {
+  return LOADERS[sceneId]();
+}
