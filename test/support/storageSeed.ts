@@ -1,10 +1,13 @@
 import { createDefaultPreferences, type Preferences } from "@/almanac/preferences";
+import { PHONE_CONTROLS_KEY, type PhoneControls } from "@/dev/standIns/phoneControls";
 import { encodeRecord, listRecords } from "@/services/store/records";
 import type { StoredState } from "@/services/store/state";
 import { UNITS_BY_SYSTEM } from "@/utils/units";
 
 export interface StorageSeed extends Partial<Omit<StoredState, "preferences">> {
   preferences?: Partial<Preferences>;
+  /** By default, the billing stand-in's entitlement agrees with `preferences.purchased`. */
+  phoneControls?: Partial<PhoneControls>;
 }
 
 /** A U.S. user who has finished the first run, denied location access and made the purchase. */
@@ -27,5 +30,9 @@ export function buildStorageEntries(seed: StorageSeed): [string, string][] {
     places: (seed.places ?? []).map((place, sortIndex) => ({ ...place, sortIndex })),
     preferences: { ...RETURNING_USER_PREFERENCES, ...seed.preferences },
   });
-  return [...records].map(([key, data]) => [key, encodeRecord(data)]);
+  const entitlement = seed.preferences?.purchased === false ? "notPurchased" : "purchased";
+  return [
+    ...[...records].map(([key, data]): [string, string] => [key, encodeRecord(data)]),
+    [PHONE_CONTROLS_KEY, JSON.stringify({ entitlement, ...seed.phoneControls })],
+  ];
 }
