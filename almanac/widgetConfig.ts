@@ -26,3 +26,13 @@ export const widgetConfigSchema = v.object({
 
 export type WidgetFamily = (typeof WIDGET_FAMILIES)[number];
 export type WidgetConfig = v.InferOutput<typeof widgetConfigSchema>;
+
+export const WIDGET_FAMILY_NAMES: Record<WidgetFamily, string> = {
+  small: "Small",
+  medium: "Medium",
+  large: "Large",
+  lockRect: "Lock Screen rectangle",
+  lockCircle: "Lock Screen circle",
+  lockInline: "Lock Screen line",
+  standby: "StandBy",
+};

@@ -1,0 +1,52 @@
+import closeIcon from "@iconify-icons/ic/baseline-close";
+import { useState } from "react";
+import { Modal } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Screen } from "../Screen";
+import { ValueRow } from "../ValueRow";
+import { RadioField, type RadioOption } from "./RadioField";
+
+interface SelectFieldProps<Value> {
+  label: string;
+  options: readonly RadioOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Shows the selected option in one row, and the whole list on a screen of its own. */
+export function SelectField<Value>({ label, options, value, onChange }: SelectFieldProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  const closeList = () => setIsOpen(false);
+
+  function handleChange(nextValue: Value) {
+    closeList();
+    onChange(nextValue);
+  }
+
+  return (
+    <>
+      <ValueRow label={label} value={selectedOption?.label ?? ""} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Modal
+          aria-label={label}
+          transparent
+          animationType="fade"
+          supportedOrientations={["portrait", "landscape"]}
+          onRequestClose={closeList}
+        >
+          {/* A modal is a separate native window, with its own insets. */}
+          <SafeAreaProvider>
+            <Screen
+              title={`Choose ${label.toLowerCase()}`}
+              hasBackButton={false}
+              headerAction={{ icon: closeIcon, label: "Close", onPress: closeList }}
+            >
+              <RadioField label={label} options={options} value={value} onChange={handleChange} />
+            </Screen>
+          </SafeAreaProvider>
+        </Modal>
+      )}
+    </>
+  );
+}

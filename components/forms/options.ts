@@ -1,0 +1,13 @@
+import type { Place } from "@/almanac/places/place";
+import { SCENE_IDS, SCENE_NAMES } from "@/almanac/sceneId";
+
+export const SCENE_OPTIONS = SCENE_IDS.map((value) => ({ value, label: SCENE_NAMES[value] }));
+
+/** The description tells two places of the same name apart. */
+export function getPlaceOptions(places: Place[]) {
+  return places.map(({ id, name, region, isCurrentLocation }) => ({
+    value: id,
+    label: name,
+    description: isCurrentLocation ? "Wherever you are" : region || undefined,
+  }));
+}
