@@ -11,6 +11,9 @@ export type HexColor = string;
 
 export type Alignment = "start" | "center" | "end";
 
+/** What a tap does in the watch app. */
+export type GlanceAction = "pickPlace" | "toggleCrown";
+
 /** Applied in this order: frame, padding, opacity, accent, label, action. */
 export interface Modifiers {
   width?: number;
@@ -27,8 +30,7 @@ export interface Modifiers {
   isAccent?: boolean;
   /** Makes the node one VoiceOver element. Dropped when it names an absent value. */
   label?: Template;
-  /** What a tap does in the watch app. */
-  action?: "pickPlace" | "toggleCrown";
+  action?: GlanceAction;
 }
 
 /** The node shows only if the value that `when` names is present and that of `unless` is absent. */

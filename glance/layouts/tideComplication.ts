@@ -1,0 +1,84 @@
+import { SYMBOLS } from "../symbols";
+import {
+  createCircular,
+  createCorner,
+  createInline,
+  createRectangular,
+  createSystemText,
+  SYSTEM_TEXT_SIZE,
+} from "./accessory";
+import {
+  createColumn,
+  createLeadingColumn,
+  createOverlay,
+  createRow,
+  createSecondaryText,
+  createSpacer,
+  createSymbol,
+  createText,
+  createTideGraph,
+  GLANCE_COLORS,
+} from "./nodes";
+import { TIDE_LABEL } from "./parts";
+
+const ACCENT = { color: GLANCE_COLORS.tide, isAccent: true };
+
+const UNAVAILABLE_SYMBOL = createColumn({ unless: "nextTideName", label: "{noTideReason}" }, [
+  createSymbol(SYMBOLS.tide, 13),
+  createSecondaryText("None", 10),
+]);
+
+// A timeline entry stays up for an hour, so these name the next extreme, not the present height.
+const SUMMARY_TEXTS = [
+  createSystemText("{nextTideName} {nextTideTime}"),
+  createSystemText("No tide data", { unless: "nextTideName" }),
+];
+
+export const TIDE_COMPLICATION = {
+  circular: createCircular(
+    createOverlay({}, [
+      createOverlay({ when: "nextTideName", label: TIDE_LABEL }, [
+        { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
+        createColumn({ padding: [7, 0, 0, 0] }, [
+          createText("{nextTideName}", 9),
+          createText("{nextTideClock}", 11.5, { weight: "semibold" }),
+          createSymbol("{tideSymbol}", 8, ACCENT),
+        ]),
+      ]),
+      UNAVAILABLE_SYMBOL,
+    ]),
+  ),
+
+  corner: createCorner(
+    createOverlay({}, [
+      createOverlay({ when: "nextTideName", label: TIDE_LABEL }, [
+        { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
+        createSymbol("{tideSymbol}", 13),
+      ]),
+      UNAVAILABLE_SYMBOL,
+    ]),
+    SUMMARY_TEXTS,
+  ),
+
+  inline: createInline([
+    createSymbol(SYMBOLS.tide, SYSTEM_TEXT_SIZE, { when: "ready" }),
+    ...SUMMARY_TEXTS,
+  ]),
+
+  rectangular: createRectangular(
+    createOverlay({}, [
+      createColumn({ when: "nextTideName", label: TIDE_LABEL, spacing: 1 }, [
+        createRow({ spacing: 2 }, [
+          createText("{nextTideName} {nextTideTime}", 13, { ...ACCENT, weight: "semibold" }),
+          createSpacer(),
+          createText("{nextTideHeight}", 12),
+        ]),
+        createTideGraph({ minutesBefore: 180, minutesAfter: 900, size: 0 }),
+      ]),
+      createLeadingColumn({ unless: "nextTideName" }, [
+        createText("{placeName}", 14, { ...ACCENT, weight: "semibold" }),
+        createText("{noTideReason}", 13, { maxLines: 2, align: "start" }),
+      ]),
+    ]),
+  ),
+};
