@@ -120,7 +120,7 @@ export interface Layer {
   rotationDeg?: Binding;
   scaleX?: Binding;
   scaleY?: Binding;
-  /** Each is clamped to 0–1, and the layer's opacity is their product. */
+  /** Each is clamped to 0–1. Their product multiplies the opacity of every shape. */
   opacities?: Binding[];
   /** When present, only the shape at this index (rounded, clamped) is drawn: the moon's phase. */
   shapeIndex?: Binding;

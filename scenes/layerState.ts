@@ -1,4 +1,4 @@
-import { clamp } from "@/utils/math";
+import { clamp, toRadians } from "@/utils/math";
 import type { Binding, Layer, SceneNumbers, Shape } from "./drawing";
 
 /** A layer with its bindings evaluated. */
@@ -40,7 +40,12 @@ export function getLayerState(layer: Layer, numbers: Partial<SceneNumbers>): Lay
   };
 }
 
-/** Returns the layer's transform in SVG syntax. */
-export function formatTransform({ x, y, rotationDeg, scaleX, scaleY }: LayerState): string {
-  return `translate(${x} ${y}) rotate(${rotationDeg}) scale(${scaleX} ${scaleY})`;
+/** Returns the layer's transform as the arguments of SVG's `matrix(a b c d e f)`. */
+export function getTransformMatrix(
+  state: LayerState,
+): [number, number, number, number, number, number] {
+  const { x, y, rotationDeg, scaleX, scaleY } = state;
+  const cosine = Math.cos(toRadians(rotationDeg));
+  const sine = Math.sin(toRadians(rotationDeg));
+  return [cosine * scaleX, sine * scaleX, -sine * scaleY, cosine * scaleY, x, y];
 }

@@ -8,8 +8,8 @@ import { SCENE_IDS } from "@/almanac/sceneId";
 import { SOLAR_PHASES } from "@/almanac/sky/sun";
 import { CONDITION_CODES } from "@/almanac/weather/conditions";
 import { getBudget, measureDrawingCost } from "./budgets";
-import { SAMPLE_CROPS, SAMPLE_FRAMES, SAMPLE_LIGHTS } from "./samples";
-import { formatSheetSvg, type Cell } from "./sheet";
+import { SAMPLE_CROPS, SAMPLE_FRAMES, SAMPLE_LIGHTS, type Sample } from "./samples";
+import { formatSheetSvg } from "./sheet";
 
 const DEFAULTS = {
   landscape: "coastal",
@@ -70,7 +70,7 @@ const { values } = parseArgs({
 const preset = v.parse(v.picklist(Object.keys(PRESETS) as (keyof typeof PRESETS)[]), values.preset);
 const options = v.parse(optionsSchema, { ...DEFAULTS, ...PRESETS[preset], ...values });
 
-const cells: Cell[] = options.crop.flatMap((crop) =>
+const samples: Sample[] = options.crop.flatMap((crop) =>
   options.weather.flatMap((conditionCode) =>
     options.tide.flatMap((tideLevel) =>
       options.light.flatMap((light) =>
@@ -79,7 +79,7 @@ const cells: Cell[] = options.crop.flatMap((crop) =>
     ),
   ),
 );
-const renderer = new Resvg(formatSheetSvg(cells, options.width, values.text), {
+const renderer = new Resvg(formatSheetSvg(samples, options.width, values.text), {
   background: "#000",
   fitTo: { mode: "zoom", value: options.scale },
   font: { loadSystemFonts: false },

@@ -1,10 +1,22 @@
 // The moments and frames that the contact sheets, the gallery and the scene tests draw.
 import type { Moment } from "@/almanac/moment";
+import type { SceneId } from "@/almanac/sceneId";
 import { getIllumination, getMoonPhaseName } from "@/almanac/sky/moon";
 import { getSolarPhase } from "@/almanac/sky/sun";
+import { CONDITION_CODES, getCondition } from "@/almanac/weather/conditions";
 import type { Frame, Rect } from "@/scenes/drawing";
+import { getSceneNumbers } from "@/scenes/numbers";
+import { getScenePalette } from "@/scenes/palette";
+import { getSceneDrawing } from "@/scenes/sceneDrawing";
 
 export const SAMPLE_LATITUDE = 44.6;
+
+const CONDITION_KINDS = CONDITION_CODES.map((code) => getCondition(code).kind);
+
+/** The first condition code of each kind. */
+export const SAMPLE_CONDITION_CODES = CONDITION_CODES.filter(
+  (code, index) => CONDITION_KINDS.indexOf(getCondition(code).kind) === index,
+);
 
 /** The five solar phases, then the other side of golden hour and a blend of two phases. */
 export const SAMPLE_SUNS = {
@@ -65,6 +77,11 @@ export interface SampleConditions {
   moonPhase?: number;
 }
 
+export interface Sample extends SampleConditions {
+  sceneId: SceneId;
+  crop: SampleCrop;
+}
+
 /** The moon is up whenever the sun is down. */
 export function createSampleMoment({
   light,
@@ -101,5 +118,14 @@ export function createSampleMoment({
       isRising: true,
       nextExtreme: { time: 0, heightM: 3, type: "H" },
     },
+  };
+}
+
+export function getSamplePicture(sample: Sample) {
+  const moment = createSampleMoment(sample);
+  return {
+    drawing: getSceneDrawing(sample.sceneId, SAMPLE_FRAMES[sample.crop]),
+    palette: getScenePalette(sample.sceneId, moment, SAMPLE_LATITUDE),
+    numbers: getSceneNumbers(moment, SAMPLE_LATITUDE),
   };
 }

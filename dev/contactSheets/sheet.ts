@@ -1,52 +1,36 @@
-import type { SceneId } from "@/almanac/sceneId";
 import type { Rect } from "@/scenes/drawing";
-import { getSceneNumbers } from "@/scenes/numbers";
-import { getScenePalette } from "@/scenes/palette";
-import { getSceneDrawing } from "@/scenes/sceneDrawing";
-import {
-  createSampleMoment,
-  SAMPLE_FRAMES,
-  SAMPLE_LATITUDE,
-  type SampleConditions,
-  type SampleCrop,
-} from "./samples";
+import { getSamplePicture, SAMPLE_FRAMES, type Sample } from "./samples";
 import { formatDrawingSvg } from "./svg";
-
-export interface Cell extends SampleConditions {
-  sceneId: SceneId;
-  crop: SampleCrop;
-}
 
 const GAP = 10;
 
-export function formatCellSvg(cell: Cell, idPrefix?: string): string {
-  const moment = createSampleMoment(cell);
-  return formatDrawingSvg(
-    getSceneDrawing(cell.sceneId, SAMPLE_FRAMES[cell.crop]),
-    getScenePalette(cell.sceneId, moment, SAMPLE_LATITUDE),
-    getSceneNumbers(moment, SAMPLE_LATITUDE),
-    idPrefix,
-  );
+export function formatSampleSvg(sample: Sample, idPrefix?: string): string {
+  const { drawing, palette, numbers } = getSamplePicture(sample);
+  return formatDrawingSvg(drawing, palette, numbers, idPrefix);
 }
 
 function formatRegionOutline({ x, y, width, height }: Rect): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="none" stroke="#fff" stroke-dasharray="4"/>`;
 }
 
-/** Lays `cells` out in rows that wrap at `maxWidth` points. */
-export function formatSheetSvg(cells: Cell[], maxWidth: number, showsTextRegions: boolean): string {
+/** Lays `samples` out in rows that wrap at `maxWidth` points. */
+export function formatSheetSvg(
+  samples: Sample[],
+  maxWidth: number,
+  showsTextRegions: boolean,
+): string {
   let x = GAP;
   let y = GAP;
   let sheetWidth = 0;
   let sheetHeight = 0;
-  const groups = cells.map((cell, index) => {
-    const { width, height, textRegions = [] } = SAMPLE_FRAMES[cell.crop];
+  const groups = samples.map((sample, index) => {
+    const { width, height, textRegions = [] } = SAMPLE_FRAMES[sample.crop];
     if (x > GAP && x + width > maxWidth) {
       x = GAP;
       y = sheetHeight;
     }
     const outlines = showsTextRegions ? textRegions.map(formatRegionOutline).join("") : "";
-    const group = `<g transform="translate(${x} ${y})">${formatCellSvg(cell, `cell${index}`)}${outlines}</g>`;
+    const group = `<g transform="translate(${x} ${y})">${formatSampleSvg(sample, `sample${index}`)}${outlines}</g>`;
     x += width + GAP;
     sheetWidth = Math.max(sheetWidth, x);
     sheetHeight = Math.max(sheetHeight, y + height + GAP);

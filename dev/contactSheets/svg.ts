@@ -1,6 +1,6 @@
 // Serializes drawings as SVG markup, for rendering without React.
 import type { Drawing, Paint, Palette, SceneNumbers } from "@/scenes/drawing";
-import { formatTransform, getLayerState } from "@/scenes/layerState";
+import { getLayerState, getTransformMatrix } from "@/scenes/layerState";
 
 function formatGradient(
   paint: Exclude<Paint, { type: "solid" }>,
@@ -36,7 +36,7 @@ export function formatDrawingSvg(
       const id = `${idPrefix}-${layerIndex}-${shapeIndex}`;
       return `${formatGradient(paint, palette, id)}<path d="${path}" fill="url(#${id})" fill-opacity="${state.opacity}"/>`;
     });
-    return `<g transform="${formatTransform(state)}">${paths.join("")}</g>`;
+    return `<g transform="matrix(${getTransformMatrix(state).join(" ")})">${paths.join("")}</g>`;
   });
   const { width, height } = drawing;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${groups.join("")}</svg>`;

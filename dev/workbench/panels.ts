@@ -4,4 +4,5 @@ import { lazy } from "react";
 export const PANELS = [
   { title: "Stand-ins", Panel: lazy(() => import("./StandInsPanel")) },
   { title: "Purchase and photos", Panel: lazy(() => import("./PhoneControlsPanel")) },
+  { title: "Scenes", Panel: lazy(() => import("./gallery/Gallery")) },
 ] as const;

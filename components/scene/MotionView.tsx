@@ -1,0 +1,60 @@
+import { useMemo, type ReactNode } from "react";
+import type { ViewStyle } from "react-native";
+import Animated, { type CSSAnimationKeyframes, type CSSStyle } from "react-native-reanimated";
+import type { Keyframe, Motion } from "@/scenes/drawing";
+
+interface MotionViewProps {
+  motion: Motion;
+  /** Divides the duration. A negative rate plays the keyframes in reverse. */
+  playbackRate: number;
+  isPlaying: boolean;
+  transformOrigin: ViewStyle["transformOrigin"];
+  children: ReactNode;
+}
+
+function toKeyframeStyle({
+  x = 0,
+  y = 0,
+  rotationDeg = 0,
+  scaleX = 1,
+  scaleY = 1,
+  opacity = 1,
+}: Keyframe) {
+  return {
+    opacity,
+    transform: [
+      { translateX: x },
+      { translateY: y },
+      { rotate: `${rotationDeg}deg` },
+      { scaleX },
+      { scaleY },
+    ],
+  };
+}
+
+function toAnimationKeyframes(keyframes: Keyframe[]): CSSAnimationKeyframes {
+  return Object.fromEntries(
+    keyframes.map((keyframe) => [`${(keyframe.at * 100).toFixed(3)}%`, toKeyframeStyle(keyframe)]),
+  );
+}
+
+/** Plays `motion` as a CSS animation, which runs without JavaScript or React commits. */
+export function MotionView({
+  motion,
+  playbackRate,
+  isPlaying,
+  transformOrigin,
+  children,
+}: MotionViewProps) {
+  const animationName = useMemo(() => toAnimationKeyframes(motion.keyframes), [motion]);
+  const style: CSSStyle<ViewStyle> = {
+    transformOrigin,
+    animationName,
+    animationDuration: motion.durationMs / Math.abs(playbackRate),
+    animationDirection: playbackRate < 0 ? "reverse" : "normal",
+    animationTimingFunction: motion.easing,
+    animationIterationCount: "infinite",
+    animationPlayState: isPlaying ? "running" : "paused",
+  };
+  return <Animated.View style={style}>{children}</Animated.View>;
+}

@@ -1,0 +1,57 @@
+import { lazy, memo, Suspense, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Moment } from "@/almanac/moment";
+import type { SceneId } from "@/almanac/sceneId";
+import type { Rect } from "@/scenes/drawing";
+import { getSceneNumbers } from "@/scenes/numbers";
+import { getScenePalette } from "@/scenes/palette";
+import { getSceneDrawing } from "@/scenes/sceneDrawing";
+import { DrawingView } from "./DrawingView";
+import { useIsMotionAllowed } from "./useIsMotionAllowed";
+
+// Keeps Reanimated off the first paint.
+const AnimatedDrawing = lazy(() => import("./AnimatedDrawing"));
+
+interface SceneProps {
+  sceneId: SceneId;
+  moment: Moment;
+  latitude: number;
+  width: number;
+  height: number;
+  /** Pass false while the scene is off screen or the app is in the background. */
+  isAnimated: boolean;
+  /** Where white text lies over the scene, in points. It changes the composition. */
+  textRegion?: Rect;
+}
+
+export const Scene = memo(function Scene(props: SceneProps) {
+  const { sceneId, moment, latitude, width, height, isAnimated, textRegion } = props;
+  const isMotionAllowed = useIsMotionAllowed();
+  // A scene that has moved pauses in place, because the still picture would make its clouds jump.
+  const [hasAnimated, setHasAnimated] = useState(isAnimated);
+  if (isAnimated && !hasAnimated) setHasAnimated(true);
+  if (width <= 0 || height <= 0) return null;
+
+  const textRegions = textRegion && [textRegion];
+  const picture = {
+    drawing: getSceneDrawing(sceneId, { width, height, detail: "full", textRegions }),
+    palette: getScenePalette(sceneId, moment, latitude),
+    numbers: getSceneNumbers(moment, latitude),
+  };
+  const stillView = <DrawingView {...picture} />;
+  return (
+    <View aria-hidden style={[styles.scene, { width, height }]}>
+      {hasAnimated && isMotionAllowed ? (
+        <Suspense fallback={stillView}>
+          <AnimatedDrawing {...picture} isPlaying={isAnimated} />
+        </Suspense>
+      ) : (
+        stillView
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  scene: { overflow: "hidden", pointerEvents: "none" },
+});
