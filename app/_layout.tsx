@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { ErrorScreen } from "@/components/ErrorScreen";
 import { StorageNotice } from "@/components/StorageNotice";
 import { COLORS, FONT_FAMILY } from "@/components/theme";
+import { usePreloadLazyScreens } from "@/components/useLazyScreens";
 import { useStorageStatus } from "@/contexts/useStorageStatus";
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -15,6 +16,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   // Native builds embed the font, so the first render does not wait for this.
   useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
+  usePreloadLazyScreens();
   const { loadStatus, retryLoad } = useStorageStatus();
 
   return (
@@ -27,6 +29,10 @@ export default function RootLayout() {
       {loadStatus === "loaded" && (
         <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen
+            name="ambient"
+            options={{ animation: "fade", autoHideHomeIndicator: true, navigationBarHidden: true }}
+          />
         </Stack>
       )}
     </View>

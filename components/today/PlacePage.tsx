@@ -1,0 +1,50 @@
+import { memo, useMemo } from "react";
+import { View } from "react-native";
+import { getForecastMoment, getMoment } from "@/almanac/moment";
+import type { Place } from "@/almanac/places/place";
+import { useNow } from "@/contexts/useNow";
+import { useReports, useSceneId } from "@/contexts/useReports";
+import { Scene } from "../scene/Scene";
+import type { Size } from "../useLayoutSize";
+import { Overlay } from "./Overlay";
+import type { OverlayLayout } from "./overlayLayout";
+
+interface PlacePageProps {
+  place: Place;
+  size: Size;
+  layout: OverlayLayout;
+  lookAheadInstant: number | null;
+  isAnimated: boolean;
+  isOverlayShown: boolean;
+}
+
+export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
+  const { place, size, layout, lookAheadInstant, isAnimated, isOverlayShown } = props;
+  const now = useNow();
+  const reports = useReports(place);
+  const sceneId = useSceneId(place);
+  const moment = useMemo(
+    () =>
+      lookAheadInstant === null
+        ? getMoment(place, reports, now)
+        : getForecastMoment(place, reports, lookAheadInstant),
+    [place, reports, now, lookAheadInstant],
+  );
+
+  return (
+    <>
+      <View testID={`scene-${sceneId}-${moment.sun.phase}`}>
+        <Scene
+          sceneId={sceneId}
+          moment={moment}
+          latitude={place.lat}
+          width={size.width}
+          height={size.height}
+          textRegion={layout.region}
+          isAnimated={isAnimated}
+        />
+      </View>
+      {isOverlayShown && <Overlay place={place} moment={moment} layout={layout} />}
+    </>
+  );
+});

@@ -1,0 +1,80 @@
+import { lazy, Suspense, type ReactNode } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+import type { Place } from "@/almanac/places/place";
+import { usePagerOffset } from "./usePagerOffset";
+
+// Gesture Handler loads Reanimated, so both stay out of the first paint.
+const PagerGestures = lazy(() => import("./PagerGestures"));
+
+interface PlacePagerProps {
+  places: Place[];
+  activeIndex: number;
+  pageWidth: number;
+  tapLabel: string;
+  /** `isSettled` marks the page on which the pager last came to rest. */
+  renderPage: (place: Place, isSettled: boolean) => ReactNode;
+  onSelect: (place: Place) => void;
+  onTap: () => void;
+  onLongPress: () => void;
+}
+
+/** A horizontal pager that mounts the active page first and its two neighbors afterwards. */
+export function PlacePager({
+  places,
+  activeIndex,
+  pageWidth,
+  renderPage,
+  onSelect,
+  ...pressProps
+}: PlacePagerProps) {
+  const { offset, settledIndex, dragPage, snapToActivePage } = usePagerOffset(
+    activeIndex,
+    pageWidth,
+  );
+
+  function isPageMounted(index: number) {
+    return index === activeIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1);
+  }
+
+  function handleStep(step: number) {
+    const place = step === 0 ? undefined : places[activeIndex + step];
+    if (place) onSelect(place);
+    else snapToActivePage();
+  }
+
+  return (
+    <>
+      <Animated.View style={[styles.track, { transform: [{ translateX: offset }] }]}>
+        {places.map(
+          (place, index) =>
+            isPageMounted(index) && (
+              <View
+                key={place.id}
+                testID={index === activeIndex ? "today-page" : undefined}
+                aria-hidden={index !== activeIndex}
+                style={[styles.page, { left: index * pageWidth, width: pageWidth }]}
+              >
+                {renderPage(place, index === settledIndex)}
+              </View>
+            ),
+        )}
+      </Animated.View>
+      {settledIndex !== null && (
+        <Suspense>
+          <PagerGestures
+            {...pressProps}
+            hasPrevious={activeIndex > 0}
+            hasNext={activeIndex < places.length - 1}
+            onDrag={dragPage}
+            onStep={handleStep}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1 },
+  page: { position: "absolute", top: 0, bottom: 0, overflow: "hidden" },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Place } from "@/almanac/places/place";
+import { useReports } from "@/contexts/useReports";
+import { AppPressable } from "../AppPressable";
+import { AttributionLink } from "../AttributionLink";
+import { MAX_COLUMN_WIDTH, SPACING } from "../theme";
+import { Badge } from "./Badge";
+import { FooterScrim } from "./FooterScrim";
+import { GestureHint } from "./GestureHint";
+import { LookAheadStrip } from "./LookAheadStrip";
+import { useDataAgeLabel } from "./useDataAgeLabel";
+
+interface TodayFooterProps {
+  place: Place;
+  lookAheadInstant: number | null;
+  onLookAhead: (instant: number | null) => void;
+}
+
+export function TodayFooter({ place, lookAheadInstant, onLookAhead }: TodayFooterProps) {
+  const { weather } = useReports(place);
+  const dataAgeLabel = useDataAgeLabel(place);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <FooterScrim />
+      {lookAheadInstant === null ? (
+        <GestureHint />
+      ) : (
+        <AppPressable onPress={() => onLookAhead(null)}>
+          <Badge text="Forecast · Back to now" />
+        </AppPressable>
+      )}
+      {dataAgeLabel !== null && <Badge testID="data-age" text={dataAgeLabel} />}
+      <View testID="footer-controls" style={styles.controls}>
+        <LookAheadStrip place={place} instant={lookAheadInstant} onChange={onLookAhead} />
+        {weather && <AttributionLink attribution={weather.attribution} color="text" isStacked />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: "center",
+    gap: SPACING.xs,
+    pointerEvents: "box-none",
+  },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    width: "100%",
+    maxWidth: MAX_COLUMN_WIDTH,
+    paddingHorizontal: SPACING.md,
+    opacity: 0.85,
+  },
+});
