@@ -1,10 +1,11 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
-import { startRuntime } from "@/services/runtime";
+import { startRuntime, type Runtime } from "@/services/runtime";
 import type { Services } from "@/services/services";
 import { AppRoot } from "./AppRoot";
 
-export function startApp(services: Services): void {
+export function startApp(services: Services): Runtime {
   const runtime = startRuntime(services);
   registerRootComponent(() => <AppRoot runtime={runtime} />);
+  return runtime;
 }

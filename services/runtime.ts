@@ -1,3 +1,4 @@
+import { GlancePublisher } from "./glance/glancePublisher";
 import { createMinuteClock, type MinuteClock } from "./minuteClock";
 import { PurchaseManager } from "./purchase/purchaseManager";
 import { LocationTracker } from "./refresh/locationTracker";
@@ -39,6 +40,8 @@ export function startRuntime(services: Services): Runtime {
     locationTracker,
   );
   const purchaseManager = services.billing && new PurchaseManager(store, services.billing);
+  const glancePublisher =
+    services.glanceLink && new GlancePublisher(store, clock, services.storage, services.glanceLink);
 
   const initialLoad = persistence.loadState();
   services.device.observeForeground((isForeground) => store.setState({ isForeground }));
@@ -50,6 +53,7 @@ export function startRuntime(services: Services): Runtime {
     await locationTracker.syncPermission();
     await refreshScheduler.refreshDuePlaces();
     await persistence.saveChanges();
+    await glancePublisher?.publish();
   }, PERIODIC_MAX_AGE_MS);
 
   return {

@@ -1,6 +1,7 @@
 import type { BackgroundScheduler } from "./backgroundScheduler";
 import type { Device } from "./device";
 import type { Geocoder } from "./geocoder";
+import type { GlanceLink } from "./glance/glanceLink";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationSource } from "./locationSource";
 import type { Billing } from "./purchase/billing";
@@ -17,6 +18,8 @@ export interface Services {
   weather: WeatherSource;
   geocoder: Geocoder;
   tides: TideSource;
+  /** Null where there is no watch and no widget. */
+  glanceLink: GlanceLink | null;
   /** Null where there is no app store. */
   billing: Billing | null;
   /** Null where there is no photo library. */

@@ -1,8 +1,8 @@
 import type { GlancePlace } from "../document";
 import { createBuildContext, type PlaceInput, type YieldThread } from "./context";
 import { buildMoonEventTrack, buildMoonPhaseTrack } from "./moonTracks";
-import { buildPaletteTrack, buildPositionTracks } from "./sceneTracks";
-import { buildSolarPhaseTrack, buildSunTrack } from "./sunTracks";
+import { buildLightTrack, buildPositionTracks, sampleMoments } from "./sceneTracks";
+import { buildSunTrack } from "./sunTrack";
 import { buildTideCurve } from "./tideCurve";
 import { buildTideTrack } from "./tideTrack";
 import { toTrackMinutes } from "./tracks";
@@ -13,6 +13,7 @@ export async function buildPlace(
   yieldThread: YieldThread,
 ): Promise<GlancePlace> {
   const context = await createBuildContext(input, yieldThread);
+  const moments = await sampleMoments(context);
   const events = [...context.sunEvents, ...(input.tides?.extremes ?? [])];
   const eventTimes = events.map(({ time }) => time);
   return {
@@ -24,14 +25,13 @@ export async function buildPlace(
     spanTracks: [
       await buildWeatherTrack(context),
       await buildForecastTrack(context),
-      await buildPaletteTrack(context),
+      await buildLightTrack(context, moments),
       await buildSunTrack(context),
-      await buildSolarPhaseTrack(context),
       await buildMoonPhaseTrack(context),
       await buildMoonEventTrack(context),
       await buildTideTrack(context),
     ],
-    numberTracks: await buildPositionTracks(context),
+    numberTracks: buildPositionTracks(context, moments),
     tide: await buildTideCurve(context),
     eventMinutes: toTrackMinutes(context, eventTimes),
   };

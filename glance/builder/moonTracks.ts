@@ -1,5 +1,5 @@
-import { describeMoon, formatEventTime } from "@/almanac/labels";
-import { getMoonState } from "@/almanac/sky/moon";
+import { formatEventTime } from "@/almanac/labels";
+import { getIllumination, getMoonPhase, getMoonPhaseName } from "@/almanac/sky/moon";
 import { findNextSyzygy, getMoonRiseSet } from "@/almanac/sky/moonEvents";
 import { DAY_MS, getLocalDate, MINUTE_MS } from "@/utils/time";
 import type { SpanTrack } from "../document";
@@ -7,6 +7,9 @@ import type { BuildContext } from "./context";
 import { buildSpanTrack, findChangeTimes, type SpanValues } from "./tracks";
 
 const SYZYGY_NAMES = { new: "New moon", full: "Full moon" };
+
+// The percentage changes at most about every two hours.
+const PHASE_SCAN_STEP_MINUTES = 120;
 
 /** Example: "Full moon in 5 days". */
 function describeNextSyzygy(instant: number, timezone: string): string {
@@ -40,14 +43,19 @@ export function buildMoonEventTrack(context: BuildContext): Promise<SpanTrack> {
   });
 }
 
+function getMoonPhaseValues(instant: number): SpanValues {
+  const phase = getMoonPhase(instant);
+  return {
+    moonName: getMoonPhaseName(phase),
+    moonPercent: `${Math.round(getIllumination(phase) * 100)}%`,
+  };
+}
+
 export async function buildMoonPhaseTrack(context: BuildContext): Promise<SpanTrack> {
-  const getMoon = (instant: number) => getMoonState(context.place, instant);
+  const getKey = (instant: number) => JSON.stringify(getMoonPhaseValues(instant));
   return buildSpanTrack(context, {
-    changeTimes: await findChangeTimes(context, (instant) => describeMoon(getMoon(instant))),
-    getValues: (instant) => {
-      const { name, illumination } = getMoon(instant);
-      return { moonName: name, moonPercent: `${Math.round(illumination * 100)}%` };
-    },
+    changeTimes: await findChangeTimes(context, getKey, PHASE_SCAN_STEP_MINUTES),
+    getValues: getMoonPhaseValues,
     isInTimeline: false,
   });
 }

@@ -1,4 +1,6 @@
-import { getMoment, type Moment } from "@/almanac/moment";
+import { getMoment } from "@/almanac/moment";
+import { getMoonState } from "@/almanac/sky/moon";
+import { getSunState, type SolarPhase } from "@/almanac/sky/sun";
 import type { WeatherState } from "@/almanac/weather/weatherState";
 import type { PositionNumbers } from "@/scenes/drawing";
 import { getPaletteKey } from "@/scenes/keyPalettes";
@@ -9,15 +11,23 @@ import type { BuildContext } from "./context";
 import { buildSpanTrack, encodeNumberTrack, findChangeTimes, toTrackMinutes } from "./tracks";
 import { getWeatherAt, listWeatherChangeTimes } from "./weatherTracks";
 
+const SOLAR_PHASE_NAMES: Record<SolarPhase, string> = {
+  dawn: "Dawn",
+  day: "Daylight",
+  golden: "Golden hour",
+  dusk: "Dusk",
+  night: "Night",
+};
+
 const POSITION_STEP_MINUTES = 60;
 
-// Samples per unit: finer than one point in the largest widget.
+// Steps per unit. Rounding moves nothing by more than about a point in the largest widget.
 const POSITION_DIVISORS: Record<keyof PositionNumbers, number> = {
-  tideLevel: 50,
-  sunX: 200,
-  sunY: 200,
-  moonX: 200,
-  moonY: 200,
+  tideLevel: 20,
+  sunX: 100,
+  sunY: 100,
+  moonX: 100,
+  moonY: 100,
   moonIllumination: 100,
   moonLimbAngleDeg: 1,
   moonNorthAngleDeg: 1,
@@ -33,19 +43,24 @@ function unwrapDegrees(anglesDeg: number[]): number[] {
   return unwrappedDeg;
 }
 
-export async function buildPositionTracks(
-  context: BuildContext,
-): Promise<Record<string, NumberTrack>> {
+/** Returns the sky and the tide, without weather, at each step from the place's start to its end. */
+export async function sampleMoments(context: BuildContext): Promise<Moment[]> {
   const { place, tides } = context;
   const stepCount = Math.ceil(toMinute(context, context.endTime) / POSITION_STEP_MINUTES);
-  const positions: PositionNumbers[] = [];
+  const moments: Moment[] = [];
   for (let index = 0; index <= stepCount; index++) {
     const instant = toInstant(context, index * POSITION_STEP_MINUTES);
-    const moment = getMoment(place, { weather: null, tides }, instant);
-    positions.push(getPositionNumbers(moment, place.lat));
+    moments.push(getMoment(place, { weather: null, tides }, instant));
     await context.yieldThread();
   }
+  return moments;
+}
 
+export function buildPositionTracks(
+  { place }: BuildContext,
+  moments: Moment[],
+): Record<string, NumberTrack> {
+  const positions = moments.map((moment) => getPositionNumbers(moment, place.lat));
   const tracks: Record<string, NumberTrack> = {};
   for (const [name, divisor] of Object.entries(POSITION_DIVISORS)) {
     const samples = positions.map((position) => position[name as keyof PositionNumbers]);
@@ -70,19 +85,24 @@ async function listWeatherStatesNewestFirst(context: BuildContext) {
   return states;
 }
 
-export async function buildPaletteTrack(context: BuildContext): Promise<SpanTrack> {
+export async function buildLightTrack(
+  context: BuildContext,
+  moments: Moment[],
+): Promise<SpanTrack> {
   const { place } = context;
   const weatherStates = await listWeatherStatesNewestFirst(context);
-  const getKey = (instant: number) => {
-    const moment: Moment = {
-      ...getMoment(place, { weather: null, tides: null }, instant),
-      weather: weatherStates.find(({ startTime }) => startTime <= instant)?.weather ?? null,
+  const getValues = (instant: number) => {
+    const sun = getSunState(place, instant);
+    // The moon is slow to compute and only selects the lit side, so its last sample suffices.
+    const sampleIndex = Math.floor(toMinute(context, instant) / POSITION_STEP_MINUTES);
+    const moon = moments[sampleIndex]?.moon ?? getMoonState(place, instant);
+    const weather = weatherStates.find(({ startTime }) => startTime <= instant)?.weather ?? null;
+    return {
+      paletteKey: getPaletteKey({ instant, sun, moon, weather, tide: null }, place.lat),
+      solarPhase: SOLAR_PHASE_NAMES[sun.phase],
     };
-    return getPaletteKey(moment, place.lat);
   };
-  return buildSpanTrack(context, {
-    changeTimes: await findChangeTimes(context, getKey),
-    getValues: (instant) => ({ paletteKey: getKey(instant) }),
-    isInTimeline: false,
-  });
+  // The palette key includes the solar phase.
+  const changeTimes = await findChangeTimes(context, (instant) => getValues(instant).paletteKey);
+  return buildSpanTrack(context, { changeTimes, getValues, isInTimeline: true });
 }

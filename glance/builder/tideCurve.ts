@@ -7,7 +7,7 @@ import { convertHeight, type HeightUnit } from "@/utils/units";
 import type { GlanceTide } from "../document";
 import { toInstant, toMinute } from "../reader/values";
 import type { BuildContext } from "./context";
-import { isSunUp } from "./sunTracks";
+import { isSunUp } from "./sunTrack";
 import { encodeNumberTrack, findChangeTimes, toTrackMinutes } from "./tracks";
 
 // NOAA's own step. The track keeps every n-th of these samples, for the largest n in `STRIDES`
@@ -16,8 +16,8 @@ const SAMPLE_STEP_MINUTES = 6;
 const STRIDES = [10, 5, 3, 2];
 const MAX_ERROR_M = 0.02;
 
-// Rounding adds at most 5 mm to the error.
-const HEIGHT_DIVISORS: Record<HeightUnit, number> = { m: 100, ft: 50 };
+// Rounding adds at most 8 mm to the error.
+const HEIGHT_DIVISORS: Record<HeightUnit, number> = { m: 100, ft: 20 };
 
 // Leaves room for the marker above the highest and below the lowest water.
 const RANGE_MARGIN_FRACTION = 0.16;

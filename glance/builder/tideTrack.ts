@@ -7,40 +7,47 @@ import type { BuildContext } from "./context";
 import { removeDayPeriod } from "./text";
 import { buildSpanTrack, findChangeTimes, type SpanValues } from "./tracks";
 
-function getTideValues({ tides, formatOptions }: BuildContext, instant: number): SpanValues {
-  const tide = tides && getTideState(tides, instant);
-  if (!tides || !tide) return {};
-  const tideEvents = getUpcomingExtremes(tides, instant).map(({ type, time, heightM }) => ({
-    eventName: EXTREME_NAMES[type],
-    eventTime: formatDayAndTime(time, instant, formatOptions),
-    eventHeight: formatHeight(heightM, formatOptions),
-  }));
-  return {
-    tideEvents,
-    tideDirection: tide.isRising ? "Rising" : "Falling",
-    tideSymbol: tide.isRising ? SYMBOLS.rising : SYMBOLS.falling,
-    nextTideName: tideEvents[0]?.eventName,
-    nextTideTime: tideEvents[0]?.eventTime,
-    nextTideHeight: tideEvents[0]?.eventHeight,
-    nextTideClock: removeDayPeriod(formatTime(tide.nextExtreme.time, formatOptions)),
+/** Memoizes `formatDayAndTime`: each extreme is in several spans, and zone lookups are slow. */
+function createTimeFormatter({ dayStartTimes, formatOptions }: BuildContext) {
+  const textsByKey: Record<string, string> = {};
+  return (time: number, now: number) => {
+    const dayIndex = dayStartTimes.findIndex((dayStartTime) => dayStartTime > now);
+    return (textsByKey[`${time},${dayIndex}`] ??= formatDayAndTime(time, now, formatOptions));
   };
 }
 
 export async function buildTideTrack(context: BuildContext): Promise<SpanTrack> {
-  const { tides, place } = context;
+  const { tides, place, formatOptions } = context;
+  const formatExtremeTime = createTimeFormatter(context);
+  const stationValues = {
+    stationName: place.tideStation?.name,
+    noTideReason: place.tideStation ? TIDES_UNAVAILABLE_TEXT : NO_STATION_TEXT,
+  };
+
+  function getValues(instant: number): SpanValues {
+    const tide = tides && getTideState(tides, instant);
+    if (!tides || !tide) return stationValues;
+    const values: SpanValues = {
+      ...stationValues,
+      tideDirection: tide.isRising ? "Rising" : "Falling",
+      tideSymbol: tide.isRising ? SYMBOLS.rising : SYMBOLS.falling,
+      tide1Clock: removeDayPeriod(formatTime(tide.nextExtreme.time, formatOptions)),
+    };
+    // Numbered values instead of rows: each column repeats the previous one, so it compresses well.
+    getUpcomingExtremes(tides, instant).forEach((extreme, index) => {
+      values[`tide${index + 1}Name`] = EXTREME_NAMES[extreme.type];
+      values[`tide${index + 1}Time`] = formatExtremeTime(extreme.time, instant);
+      values[`tide${index + 1}Height`] = formatHeight(extreme.heightM, formatOptions);
+    });
+    return values;
+  }
+
   // The direction also changes between two extremes of one type.
   const turnTimes = await findChangeTimes(
     context,
     (instant) => tides && getTideState(tides, instant)?.isRising,
   );
   const extremeTimes = tides?.extremes.map(({ time }) => time) ?? [];
-  return buildSpanTrack(context, {
-    changeTimes: [...context.dayStartTimes, ...extremeTimes, ...turnTimes],
-    getValues: (instant) => ({
-      ...getTideValues(context, instant),
-      stationName: place.tideStation?.name,
-      noTideReason: place.tideStation ? TIDES_UNAVAILABLE_TEXT : NO_STATION_TEXT,
-    }),
-    isInTimeline: true,
-  });
+  const changeTimes = [...context.dayStartTimes, ...extremeTimes, ...turnTimes];
+  return buildSpanTrack(context, { changeTimes, getValues, isInTimeline: true });
 }

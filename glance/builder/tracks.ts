@@ -12,7 +12,7 @@ interface SpanTrackDefinition {
   isInTimeline: boolean;
 }
 
-const SCAN_STEP_MINUTES = 30;
+const DEFAULT_SCAN_STEP_MINUTES = 30;
 
 /** Returns the first whole minute at or after each of `times` that the place covers, ascending. */
 export function toTrackMinutes(context: BuildContext, times: number[]): number[] {
@@ -48,11 +48,12 @@ export async function buildSpanTrack(
 
 /**
  * Returns the first whole minute after each change of `getKey`, by bisection. It misses a change
- * that reverts within `SCAN_STEP_MINUTES`.
+ * that reverts within `scanStepMinutes`.
  */
 export async function findChangeTimes(
   context: BuildContext,
   getKey: (instant: number) => unknown,
+  scanStepMinutes = DEFAULT_SCAN_STEP_MINUTES,
 ): Promise<number[]> {
   const getKeyAt = (minute: number) => getKey(toInstant(context, minute));
   const endMinute = toMinute(context, context.endTime);
@@ -61,7 +62,7 @@ export async function findChangeTimes(
   let lowMinute = 0;
   let key = getKeyAt(0);
   while (lowMinute < endMinute) {
-    let highMinute = lowMinute + SCAN_STEP_MINUTES;
+    let highMinute = lowMinute + scanStepMinutes;
     if (getKeyAt(highMinute) !== key) {
       while (highMinute - lowMinute > 1) {
         const middleMinute = Math.floor((lowMinute + highMinute) / 2);

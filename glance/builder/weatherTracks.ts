@@ -17,11 +17,14 @@ import { getLocalDate, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import type { SpanTrack } from "../document";
 import { getConditionSymbol } from "../symbols";
 import type { BuildContext } from "./context";
-import { isSunUp } from "./sunTracks";
+import { isSunUp } from "./sunTrack";
 import { buildSpanTrack, type SpanValues } from "./tracks";
 
 // A span may start at sunrise or sunset, so daylight is tested this long after its start.
 const DAYLIGHT_TEST_DELAY_MS = 3 * MINUTE_MS;
+
+// Finer steps of cloud, rain and wind would be invisible, and would compress worse.
+const SCENE_NUMBER_STEP_COUNT = 20;
 
 /** Returns every instant at which `getWeatherState` or `isReportStale` may change. */
 export function listWeatherChangeTimes({ weather, dayStartTimes }: BuildContext): number[] {
@@ -61,7 +64,7 @@ function getWeatherValues(context: BuildContext, instant: number): SpanValues {
   const state = getWeatherAt(context, instant);
   const sceneValues: SpanValues = { sceneId: resolveSceneId(place, state, defaultScene) };
   for (const [name, value] of Object.entries(getWeatherNumbers(state, place.lat))) {
-    sceneValues[name] = Number(value.toFixed(2));
+    sceneValues[name] = Math.round(value * SCENE_NUMBER_STEP_COUNT) / SCENE_NUMBER_STEP_COUNT;
   }
   if (!weather || !state) return sceneValues;
 

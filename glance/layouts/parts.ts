@@ -8,8 +8,7 @@ import { createColumn, createRow, createSymbol, createText, type NodeOptions } f
 export const FORECAST_DAY_LABEL =
   "{weekday}, {condition}, high {high}, low {low}, chance of precipitation {precipChance}";
 
-export const TIDE_LABEL =
-  "Tide {tideDirection}. {nextTideName} of {nextTideHeight} at {nextTideTime}";
+export const TIDE_LABEL = "Tide {tideDirection}. {tide1Name} of {tide1Height} at {tide1Time}";
 
 export const MOON_LABEL = "{moonName}, {moonPercent} illuminated";
 
@@ -66,8 +65,8 @@ export function createPrecipChance(size: number): LayoutNode {
 }
 
 export function createNextTide(size: number): LayoutNode {
-  return createSymbolText(SYMBOLS.tide, "{nextTideName} {nextTideTime}", size, {
-    when: "nextTideName",
+  return createSymbolText(SYMBOLS.tide, "{tide1Name} {tide1Time}", size, {
+    when: "tide1Name",
     label: TIDE_LABEL,
   });
 }

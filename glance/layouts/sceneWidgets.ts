@@ -51,7 +51,7 @@ const WIDE_FOOTER = createRow({ spacing: 5 }, [
   createText("{lastUpdated}", 11, { when: "stale" }),
   createSpacer(),
   createNextTide(12),
-  createSpacer({ when: "nextTideName" }),
+  createSpacer({ when: "tide1Name" }),
   createPrecipChance(12),
 ]);
 
@@ -125,8 +125,8 @@ export const SMART_STACK_WIDGET = createSceneLayout("smartStack", [
       { ...createPlaceName(13, 86), unless: "condition" },
     ]),
     createText("{sunSummary}", 11),
-    createText("{nextTideName} {nextTideTime}", 11, { label: TIDE_LABEL }),
-    createText("{condition}", 11, { unless: "nextTideName" }),
+    createText("{tide1Name} {tide1Time}", 11, { label: TIDE_LABEL }),
+    createText("{condition}", 11, { unless: "tide1Name" }),
   ]),
   ...createRectangularStates(8),
 ]);

@@ -23,25 +23,25 @@ import { TIDE_LABEL } from "./parts";
 
 const ACCENT = { color: GLANCE_COLORS.tide, isAccent: true };
 
-const UNAVAILABLE_SYMBOL = createColumn({ unless: "nextTideName", label: "{noTideReason}" }, [
+const UNAVAILABLE_SYMBOL = createColumn({ unless: "tide1Name", label: "{noTideReason}" }, [
   createSymbol(SYMBOLS.tide, 13),
   createSecondaryText("None", 10),
 ]);
 
 // A timeline entry stays up for an hour, so these name the next extreme, not the present height.
 const SUMMARY_TEXTS = [
-  createSystemText("{nextTideName} {nextTideTime}"),
-  createSystemText("No tide data", { unless: "nextTideName" }),
+  createSystemText("{tide1Name} {tide1Time}"),
+  createSystemText("No tide data", { unless: "tide1Name" }),
 ];
 
 export const TIDE_COMPLICATION = {
   circular: createCircular(
     createOverlay({}, [
-      createOverlay({ when: "nextTideName", label: TIDE_LABEL }, [
+      createOverlay({ when: "tide1Name", label: TIDE_LABEL }, [
         { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
         createColumn({ padding: [7, 0, 0, 0] }, [
-          createText("{nextTideName}", 9),
-          createText("{nextTideClock}", 11.5, { weight: "semibold" }),
+          createText("{tide1Name}", 9),
+          createText("{tide1Clock}", 11.5, { weight: "semibold" }),
           createSymbol("{tideSymbol}", 8, ACCENT),
         ]),
       ]),
@@ -51,7 +51,7 @@ export const TIDE_COMPLICATION = {
 
   corner: createCorner(
     createOverlay({}, [
-      createOverlay({ when: "nextTideName", label: TIDE_LABEL }, [
+      createOverlay({ when: "tide1Name", label: TIDE_LABEL }, [
         { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
         createSymbol("{tideSymbol}", 13),
       ]),
@@ -67,15 +67,15 @@ export const TIDE_COMPLICATION = {
 
   rectangular: createRectangular(
     createOverlay({}, [
-      createColumn({ when: "nextTideName", label: TIDE_LABEL, spacing: 1 }, [
+      createColumn({ when: "tide1Name", label: TIDE_LABEL, spacing: 1 }, [
         createRow({ spacing: 2 }, [
-          createText("{nextTideName} {nextTideTime}", 13, { ...ACCENT, weight: "semibold" }),
+          createText("{tide1Name} {tide1Time}", 13, { ...ACCENT, weight: "semibold" }),
           createSpacer(),
-          createText("{nextTideHeight}", 12),
+          createText("{tide1Height}", 12),
         ]),
         createTideGraph({ minutesBefore: 180, minutesAfter: 900, size: 0 }),
       ]),
-      createLeadingColumn({ unless: "nextTideName" }, [
+      createLeadingColumn({ unless: "tide1Name" }, [
         createText("{placeName}", 14, { ...ACCENT, weight: "semibold" }),
         createText("{noTideReason}", 13, { maxLines: 2, align: "start" }),
       ]),

@@ -1,4 +1,5 @@
 import { WEATHER_UNAVAILABLE_TEXT } from "@/almanac/labels";
+import { UPCOMING_EXTREME_COUNT } from "@/almanac/tides/tideState";
 import type { LayoutNode, Template } from "../layout";
 import { SYMBOLS } from "../symbols";
 import {
@@ -135,6 +136,18 @@ export const MOON_PAGE = createPage({
   details: [createNote("The moon is drawn as it stands in the sky over {placeName}.")],
 });
 
+function createTideEvent(ordinal: number): LayoutNode {
+  const name = `{tide${ordinal}Name}`;
+  const time = `{tide${ordinal}Time}`;
+  const height = `{tide${ordinal}Height}`;
+  return createRow({ label: `${name} tide of ${height} at ${time}` }, [
+    createSecondaryText(name, 11.5, { width: 28, align: "start" }),
+    createText(time, 11.5),
+    createSpacer(),
+    createText(height, 11.5, { color: GLANCE_COLORS.tide }),
+  ]);
+}
+
 export const TIDES_PAGE = createPage({
   background: createGradient(["#07304a", "#041724", "#01060a"]),
   rows: [
@@ -155,16 +168,10 @@ export const TIDES_PAGE = createPage({
           createTideGraph({ minutesBefore: 300, minutesAfter: 1140, size: 9 }),
         ],
       ),
-      createColumn({ padding: [3, PAGE_MARGIN + 1, 0, PAGE_MARGIN + 1] }, [
-        createRepeat("tideEvents", [
-          createRow({ label: "{eventName} tide of {eventHeight} at {eventTime}" }, [
-            createSecondaryText("{eventName}", 11.5, { width: 28, align: "start" }),
-            createText("{eventTime}", 11.5),
-            createSpacer(),
-            createText("{eventHeight}", 11.5, { color: GLANCE_COLORS.tide }),
-          ]),
-        ]),
-      ]),
+      createColumn(
+        { padding: [3, PAGE_MARGIN + 1, 0, PAGE_MARGIN + 1] },
+        Array.from({ length: UPCOMING_EXTREME_COUNT }, (_, index) => createTideEvent(index + 1)),
+      ),
     ]),
     createEmptyState("tideHeight", SYMBOLS.tide, "{noTideReason}"),
   ],

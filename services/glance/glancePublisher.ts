@@ -1,6 +1,7 @@
+import type { KeyValueStorage } from "../keyValueStorage";
 import type { MinuteClock } from "../minuteClock";
-import type { Services } from "../services";
 import type { AppStore } from "../store/state";
+import type { GlanceLink } from "./glanceLink";
 
 // Batches a burst of changes into one document, and keeps the first build off the start-up path.
 export const PUBLISH_DELAY_MS = 1000;
@@ -12,8 +13,9 @@ export class GlancePublisher {
 
   constructor(
     private readonly store: AppStore,
-    private readonly services: Pick<Services, "storage" | "glanceLink">,
     clock: MinuteClock,
+    private readonly storage: KeyValueStorage,
+    private readonly link: GlanceLink,
   ) {
     store.subscribe((state, previous) => {
       // iOS suspends timers soon after the app leaves the foreground.
@@ -39,9 +41,8 @@ export class GlancePublisher {
   }
 
   private async publishCurrentState(): Promise<void> {
-    const { storage, glanceLink } = this.services;
-    if (!glanceLink || this.store.getState().loadStatus !== "loaded") return;
+    if (this.store.getState().loadStatus !== "loaded") return;
     const { publishDocument } = await import("./publishDocument");
-    await publishDocument(this.store.getState(), storage, glanceLink);
+    await publishDocument(this.store.getState(), this.storage, this.link);
   }
 }

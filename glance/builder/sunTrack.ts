@@ -1,5 +1,5 @@
 import { describeSunTimes, formatEventTime } from "@/almanac/labels";
-import { getSunState, type SolarPhase } from "@/almanac/sky/sun";
+import { getSunState } from "@/almanac/sky/sun";
 import { getDisplayedSunTimes } from "@/almanac/sky/sunTimes";
 import type { Coordinates } from "@/utils/coordinates";
 import { DAY_MS } from "@/utils/time";
@@ -7,17 +7,9 @@ import type { SpanTrack } from "../document";
 import { SYMBOLS } from "../symbols";
 import type { BuildContext } from "./context";
 import { removeDayPeriod } from "./text";
-import { buildSpanTrack, findChangeTimes, type SpanValues } from "./tracks";
+import { buildSpanTrack, type SpanValues } from "./tracks";
 
 const SUN_EVENT_NAMES = { sunrise: "Sunrise", sunset: "Sunset" };
-
-const SOLAR_PHASE_NAMES: Record<SolarPhase, string> = {
-  dawn: "Dawn",
-  day: "Daylight",
-  golden: "Golden hour",
-  dusk: "Dusk",
-  night: "Night",
-};
 
 // The geometric elevation of the sun's center at sunrise and sunset.
 const SUNRISE_ELEVATION_DEG = -0.833;
@@ -56,15 +48,6 @@ export function buildSunTrack(context: BuildContext): Promise<SpanTrack> {
   return buildSpanTrack(context, {
     changeTimes: [...context.dayStartTimes, ...context.sunEvents.map(({ time }) => time)],
     getValues: (instant) => getSunValues(context, instant),
-    isInTimeline: true,
-  });
-}
-
-export async function buildSolarPhaseTrack(context: BuildContext): Promise<SpanTrack> {
-  const getPhase = (instant: number) => getSunState(context.place, instant).phase;
-  return buildSpanTrack(context, {
-    changeTimes: await findChangeTimes(context, getPhase),
-    getValues: (instant) => ({ solarPhase: SOLAR_PHASE_NAMES[getPhase(instant)] }),
     isInTimeline: true,
   });
 }
