@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function SavedWallpaperRoute() {
+  const { SavedWallpaperScreen } = useLazyScreens();
+  return <SavedWallpaperScreen />;
+}

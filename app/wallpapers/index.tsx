@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function WallpaperStudioRoute() {
+  const { WallpaperStudioScreen } = useLazyScreens();
+  return <WallpaperStudioScreen />;
+}

@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function WidgetSetupRoute() {
+  const { WidgetSetupScreen } = useLazyScreens();
+  return <WidgetSetupScreen />;
+}

@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function NewWidgetRoute() {
+  const { NewWidgetScreen } = useLazyScreens();
+  return <NewWidgetScreen />;
+}

@@ -1,0 +1,44 @@
+import { router, useNavigation } from "expo-router";
+import type { Place } from "@/almanac/places/place";
+import { SCENE_NAMES } from "@/almanac/sceneId";
+import { FormScreen } from "../forms/FormScreen";
+import { CaptureStage } from "./CaptureStage";
+import { ImagePair } from "./ImagePair";
+import { SaveControls } from "./SaveControls";
+import { SavedWallpaperList } from "./SavedWallpaperList";
+import { useWallpaperDesign } from "./useWallpaperDesign";
+import { useWallpaperSave } from "./useWallpaperSave";
+import { WallpaperImage } from "./WallpaperImage";
+import { WallpaperOptions } from "./WallpaperOptions";
+import { STUDIO_TITLE } from "./wallpaperText";
+
+export function WallpaperStudio({ activePlace }: { activePlace: Place }) {
+  const navigation = useNavigation();
+  const { design, updateChoices } = useWallpaperDesign(activePlace);
+  const { saveState, startSave, finishSave } = useWallpaperSave((wallpaperId) => {
+    if (navigation.isFocused()) router.navigate(`/wallpapers/${wallpaperId}`);
+  });
+
+  return (
+    <>
+      {saveState.status === "capturing" && (
+        <CaptureStage
+          design={saveState.design}
+          onReady={(views) => finishSave(saveState.design, views)}
+        />
+      )}
+      <FormScreen title={STUDIO_TITLE}>
+        <ImagePair
+          aspectRatio={design.sizePx.width / design.sizePx.height}
+          sceneName={SCENE_NAMES[design.sceneId]}
+          renderImage={(variant, size) => (
+            <WallpaperImage design={design} variant={variant} {...size} />
+          )}
+        />
+        <WallpaperOptions design={design} onChange={updateChoices} />
+        <SaveControls saveState={saveState} onSave={() => startSave(design)} />
+        <SavedWallpaperList />
+      </FormScreen>
+    </>
+  );
+}
