@@ -1,7 +1,8 @@
 import KDBush from "kdbush";
+import { FuzzyIndex } from "./fuzzyIndex";
 import { type CityRow, readCityRows } from "./geonamesFiles";
-import { KeyIndex } from "./keyIndex";
 import { loadPostalTowns, type PostalTown } from "./postalTowns";
+import { PrefixIndex } from "./prefixIndex";
 import { RegionIndex } from "./regions";
 import { getSearchKeys, splitWords } from "./searchKeys";
 import { MIN_POPULATION, type Town } from "./town";
@@ -9,9 +10,11 @@ import { MIN_POPULATION, type Town } from "./town";
 export interface SearchIndex {
   towns: Town[];
   regions: RegionIndex;
-  names: KeyIndex<Town>;
+  names: PrefixIndex<Town>;
   /** Translations, former names, airport codes and trailing words ("vegas"). */
-  alternateNames: KeyIndex<Town>;
+  alternateNames: PrefixIndex<Town>;
+  /** The keys of `names` to which a misspelling is corrected. */
+  spellings: FuzzyIndex;
 }
 
 /** Immutable once loaded. */
@@ -20,21 +23,38 @@ export interface PlaceIndex extends SearchIndex {
   spatialIndex: KDBush;
 }
 
-// Bounds the index's memory and load time.
+// These thresholds bound the index's memory and load time.
 const MIN_POPULATION_FOR_ALTERNATE_NAMES = 50_000;
+const MIN_POPULATION_FOR_TRAILING_WORDS = 10_000;
+/** Does not apply in the United States, where tides make small towns relevant. */
+const MIN_POPULATION_FOR_SPELLINGS = 5000;
+
 const HISTORICAL_FEATURE_CODES = ["PPLH", "PPLCH", "PPLQ", "PPLW"];
 const NEIGHBORHOOD_FEATURE_CODE = "PPLX";
+
+function addTown(index: SearchIndex, town: Town): void {
+  const words = splitWords(town.name);
+  const keys = getSearchKeys(words);
+  index.towns.push(town);
+  index.names.add(keys, town);
+  if (town.population >= MIN_POPULATION_FOR_SPELLINGS || town.region.countryCode === "US") {
+    index.spellings.add(keys);
+  }
+  if (town.population >= MIN_POPULATION_FOR_TRAILING_WORDS) {
+    for (let start = 1; start < words.length; start++) {
+      index.alternateNames.add(getSearchKeys(words.slice(start)), town);
+    }
+  }
+}
 
 function addAlternateNames(index: SearchIndex, town: Town, alternateNames: string[]): void {
   for (const alternateName of alternateNames) {
     index.alternateNames.add(getSearchKeys(splitWords(alternateName)), town);
   }
-  const words = splitWords(town.name);
-  for (let start = 1; start < words.length; start++) {
-    index.alternateNames.add(getSearchKeys(words.slice(start)), town);
-  }
   // Initials in common use ("NYC", "LA") rank as the name itself.
-  const initials = words.map((word) => word[0]).join("");
+  const initials = splitWords(town.name)
+    .map((word) => word[0])
+    .join("");
   if (alternateNames.includes(initials.toUpperCase())) index.names.add([initials], town);
 }
 
@@ -52,8 +72,7 @@ function addCity(index: SearchIndex, row: CityRow): void {
     population: Math.max(Number(population), MIN_POPULATION),
     isNeighborhood: featureCode === NEIGHBORHOOD_FEATURE_CODE,
   };
-  index.towns.push(town);
-  index.names.add(getSearchKeys(splitWords(name)), town);
+  addTown(index, town);
   if (asciiName !== name) index.names.add(getSearchKeys(splitWords(asciiName)), town);
   if (town.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES) {
     addAlternateNames(index, town, alternateNames.split(","));
@@ -64,17 +83,14 @@ function addCity(index: SearchIndex, row: CityRow): void {
 function addPostalTown(index: SearchIndex, postalTown: PostalTown): void {
   const { name, lat, lon, stateCode, countyCode } = postalTown;
   const region = index.regions.getRegion("US", stateCode);
-  const keys = getSearchKeys(splitWords(name));
-  const namesakes = keys.flatMap((key) => [
+  const namesakes = getSearchKeys(splitWords(name)).flatMap((key) => [
     ...index.names.findExact(key),
     ...index.alternateNames.findExact(key),
   ]);
   if (namesakes.some((namesake) => namesake.region === region)) return;
 
   const population = MIN_POPULATION;
-  const town: Town = { name, lat, lon, region, countyCode, population, isNeighborhood: false };
-  index.towns.push(town);
-  index.names.add(keys, town);
+  addTown(index, { name, lat, lon, region, countyCode, population, isNeighborhood: false });
 }
 
 /** Indexes GeoNames' cities of 500 or more people, plus smaller U.S. towns with a ZIP code. */
@@ -82,8 +98,9 @@ export async function loadPlaceIndex(): Promise<PlaceIndex> {
   const index: SearchIndex = {
     towns: [],
     regions: new RegionIndex(),
-    names: new KeyIndex(),
-    alternateNames: new KeyIndex(),
+    names: new PrefixIndex(),
+    alternateNames: new PrefixIndex(),
+    spellings: new FuzzyIndex(),
   };
   for (const row of await readCityRows()) addCity(index, row);
   for (const postalTown of await loadPostalTowns()) addPostalTown(index, postalTown);

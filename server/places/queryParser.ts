@@ -8,6 +8,8 @@ export interface Interpretation {
 }
 
 const ZIP_CODE_PATTERN = /\b\d{5}(-\d{4})?\b/g;
+// Town, county, region and country. Also bounds the work that one query can cause.
+const MAX_SEGMENT_COUNT = 4;
 
 /**
  * Returns groups of interpretations, most specific first. A later group applies only when the
@@ -18,7 +20,8 @@ export function parseQuery(query: string, regions: RegionIndex): Interpretation[
     .replace(ZIP_CODE_PATTERN, "")
     .split(/[,，、]/)
     .map(splitWords)
-    .filter((words) => words.length > 0);
+    .filter((words) => words.length > 0)
+    .slice(0, MAX_SEGMENT_COUNT);
   const [nameWords = [], ...qualifierSegments] = segments;
 
   const createInterpretation = (name: string[], qualifier: string[]): Interpretation => ({
@@ -30,12 +33,14 @@ export function parseQuery(query: string, regions: RegionIndex): Interpretation[
       createInterpretation(words.slice(0, index + 1), words.slice(index + 1)),
     );
 
-  if (qualifierSegments.length === 0) return [splitAtEachWord(nameWords)];
+  const interpretations = splitAtEachWord(segments.flat());
+  if (qualifierSegments.length === 0) return [interpretations];
   return [
-    [createInterpretation(nameWords, qualifierSegments.flat())],
-    // "Portland Oregon, USA"
-    splitAtEachWord(segments.flat()),
-    // "Newport, Lincoln County, Oregon"
+    // The name ends at or before the first comma: "Portland, ME" or "Portland ME, USA".
+    interpretations.slice(0, nameWords.length),
+    // The name contains the comma: "Winston, Salem".
+    interpretations.slice(nameWords.length),
+    // Only one segment is a known qualifier: "Newport, Lincoln County, Oregon".
     ...qualifierSegments.map((words) => [createInterpretation(nameWords, words)]),
     splitAtEachWord(nameWords),
   ];

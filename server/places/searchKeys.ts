@@ -1,6 +1,9 @@
 import anyAscii from "any-ascii";
 
-const WORDS_BY_ABBREVIATION = new Map([
+// Includes the modifier letters that serve as apostrophes (Hawaiʻi).
+const APOSTROPHE_PATTERN = /['‘’`\u02b9-\u02bf]/g;
+
+const CANONICAL_WORDS = new Map([
   ["st", "saint"],
   ["sankt", "saint"],
   ["ste", "sainte"],
@@ -10,24 +13,30 @@ const WORDS_BY_ABBREVIATION = new Map([
   ["pt", "point"],
   ["bch", "beach"],
   ["hts", "heights"],
+  ["harbour", "harbor"],
+  ["centre", "center"],
   ["n", "north"],
   ["s", "south"],
   ["e", "east"],
   ["w", "west"],
 ]);
 
-/**
- * Splits `text` into lowercase words without accents or punctuation. Latin letters become ASCII
- * (ø → o); other scripts are kept, since their transliterations collide with unrelated names.
- */
-export function splitWords(text: string): string[] {
-  const foldedText = text
+/** Latin letters become ASCII (ø → o). Other scripts are kept: transliterations would collide. */
+function removeAccents(text: string): string {
+  return text
     .normalize("NFKD")
-    // Combining marks, and the modifier letters that serve as apostrophes (Hawaiʻi).
-    .replace(/[\p{M}\u02b9-\u02bf]/gu, "")
-    .replace(/(?![a-zA-Z])\p{Script=Latin}/gu, (letter) => anyAscii(letter))
+    .replace(/\p{M}/gu, "")
+    .replace(/(?![a-zA-Z])\p{Script=Latin}/gu, (letter) => anyAscii(letter));
+}
+
+/** Splits `text` into lowercase words without accents or punctuation. */
+export function splitWords(text: string): string[] {
+  // Most names take this path, which shortens the index's load time.
+  if (/^[a-zA-Z -]*$/.test(text)) return text.toLowerCase().match(/[a-z]+/g) ?? [];
+
+  const foldedText = removeAccents(text)
     .toLowerCase()
-    .replace(/['‘’`]/g, "")
+    .replace(APOSTROPHE_PATTERN, "")
     .replaceAll("&", " and ");
   return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
@@ -39,6 +48,6 @@ export function splitWords(text: string): string[] {
 export function getSearchKeys(words: string[]): string[] {
   if (words.length === 0) return [];
   const literalKey = words.join("");
-  const expandedKey = words.map((word) => WORDS_BY_ABBREVIATION.get(word) ?? word).join("");
+  const expandedKey = words.map((word) => CANONICAL_WORDS.get(word) ?? word).join("");
   return literalKey === expandedKey ? [literalKey] : [literalKey, expandedKey];
 }

@@ -12,7 +12,7 @@ type ScoresByTown = Map<Town, number>;
 const WEIGHTS = {
   exactName: 2,
   namePrefix: 0,
-  exactAlternateName: 0,
+  exactAlternateName: -0.3,
   alternateNamePrefix: -2.5,
   oneEdit: -3,
   twoEdits: -4,
@@ -61,18 +61,24 @@ function addLiteralMatches(
   }
 }
 
+function findSimilarTowns(index: SearchIndex, key: string, maxEditCount: number): Town[] {
+  const similarKeys = index.spellings.findSimilarKeys(key, maxEditCount);
+  return similarKeys.flatMap((similarKey) => index.names.findExact(similarKey));
+}
+
 function addApproximateMatches(
   scores: ScoresByTown,
-  { names, alternateNames }: SearchIndex,
+  index: SearchIndex,
   { nameKeys, qualifier }: Interpretation,
   minScore: number,
 ): void {
   for (const key of nameKeys) {
-    if (key.length >= MIN_WORD_LENGTH) {
-      scoreTowns(scores, names.findSimilar(key, 1), WEIGHTS.oneEdit, qualifier, minScore);
+    const isWord = key.length >= MIN_WORD_LENGTH;
+    if (isWord) {
+      scoreTowns(scores, findSimilarTowns(index, key, 1), WEIGHTS.oneEdit, qualifier, minScore);
     }
-    if (key.length >= MIN_QUERY_LENGTH && scores.size < MAX_SEARCH_RESULT_COUNT) {
-      const towns = alternateNames.findByPrefix(key);
+    if (isWord || (key.length >= MIN_QUERY_LENGTH && scores.size < MAX_SEARCH_RESULT_COUNT)) {
+      const towns = index.alternateNames.findByPrefix(key);
       scoreTowns(scores, towns, WEIGHTS.alternateNamePrefix, qualifier, minScore);
     }
   }
@@ -94,7 +100,7 @@ function findMatches(index: SearchIndex, allInterpretations: Interpretation[]): 
   // A two-edit lookup is the slowest, so it runs only when nothing else matches.
   for (const { nameKeys, qualifier } of interpretations) {
     for (const key of nameKeys.filter(({ length }) => length >= MIN_LENGTH_FOR_TWO_EDITS)) {
-      scoreTowns(scores, index.names.findSimilar(key, 2), WEIGHTS.twoEdits, qualifier);
+      scoreTowns(scores, findSimilarTowns(index, key, 2), WEIGHTS.twoEdits, qualifier);
     }
   }
   return scores;
