@@ -24,5 +24,6 @@ export const FooterScrim = memo(function FooterScrim() {
 });
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", left: 0, right: 0, bottom: 0, height: 84, pointerEvents: "none" },
+  // The 1 pt overlap hides the seam that pixel rounding leaves below the scene.
+  scrim: { position: "absolute", left: 0, right: 0, bottom: -1, height: 84, pointerEvents: "none" },
 });

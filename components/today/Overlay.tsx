@@ -11,13 +11,17 @@ import { OverlayText } from "./OverlayText";
 import { TideLine } from "./TideLine";
 import { WeatherSummary } from "./WeatherSummary";
 
+// A longer name needs the smaller type to fit on one line.
+const MAX_HEADING_LENGTH = 30;
+
 interface OverlayProps {
   place: Place;
   moment: Moment;
   layout: OverlayLayout;
 }
 
-export function Overlay({ place, moment, layout: { region, alignment } }: OverlayProps) {
+export function Overlay({ place, moment, layout }: OverlayProps) {
+  const { region, alignment, temperatureHeight } = layout;
   const options = useFormatOptions(place);
   const { instant } = moment;
   const sunTimes = getDisplayedSunTimes(place, instant);
@@ -26,14 +30,20 @@ export function Overlay({ place, moment, layout: { region, alignment } }: Overla
 
   return (
     <View testID="overlay" style={[styles.overlay, position, { alignItems: alignment }]}>
-      <OverlayText variant="heading" role="heading" numberOfLines={2} style={textStyle}>
+      <OverlayText
+        variant={place.name.length > MAX_HEADING_LENGTH ? "body" : "heading"}
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {place.name}
       </OverlayText>
       <View accessible testID="clock" style={styles.clock}>
         <OverlayText variant="title">{formatTime(instant, options)}</OverlayText>
         <OverlayText>{formatDate(instant, options)}</OverlayText>
       </View>
-      <WeatherSummary place={place} moment={moment} />
+      <WeatherSummary place={place} moment={moment} temperatureHeight={temperatureHeight} />
       <OverlayText testID="sun-times" style={textStyle}>
         {describeSunTimes(sunTimes, instant, options).join(" · ")}
       </OverlayText>
@@ -45,6 +55,7 @@ export function Overlay({ place, moment, layout: { region, alignment } }: Overla
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", gap: 1 },
+  name: { maxWidth: "100%" },
   centeredText: { textAlign: "center" },
   clock: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
 });

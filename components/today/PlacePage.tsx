@@ -6,6 +6,7 @@ import { useNow } from "@/contexts/useNow";
 import { useReports, useSceneId } from "@/contexts/useReports";
 import { Scene } from "../scene/Scene";
 import type { Size } from "../useLayoutSize";
+import { FooterScrim } from "./FooterScrim";
 import { Overlay } from "./Overlay";
 import type { OverlayLayout } from "./overlayLayout";
 
@@ -44,6 +45,7 @@ export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
           isAnimated={isAnimated}
         />
       </View>
+      {isOverlayShown && <FooterScrim />}
       {isOverlayShown && <Overlay place={place} moment={moment} layout={layout} />}
     </>
   );

@@ -6,7 +6,6 @@ import { AppPressable } from "../AppPressable";
 import { AttributionLink } from "../AttributionLink";
 import { MAX_COLUMN_WIDTH, SPACING } from "../theme";
 import { Badge } from "./Badge";
-import { FooterScrim } from "./FooterScrim";
 import { GestureHint } from "./GestureHint";
 import { LookAheadStrip } from "./LookAheadStrip";
 import { useDataAgeLabel } from "./useDataAgeLabel";
@@ -24,7 +23,6 @@ export function TodayFooter({ place, lookAheadInstant, onLookAhead }: TodayFoote
 
   return (
     <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <FooterScrim />
       {lookAheadInstant === null ? (
         <GestureHint />
       ) : (

@@ -8,21 +8,28 @@ import { useFormatOptions } from "@/contexts/usePreferences";
 import { useIsWeatherUnreachable } from "@/contexts/useReports";
 import { getConditionIcon } from "../conditionIcons";
 import { Icon } from "../Icon";
-import { scaleSize, SPACING } from "../theme";
+import { SPACING } from "../theme";
 import { OverlayText } from "./OverlayText";
+import { Temperature } from "./Temperature";
 import { WeatherDetails } from "./WeatherDetails";
-import { describeCondition, describeTemperature } from "./weatherLabels";
+import { describeCondition } from "./weatherLabels";
 
-const TEMPERATURE_LINE_HEIGHT = scaleSize(90);
+const ICON_SIZE_RATIO = 0.85;
 
-export function WeatherSummary({ place, moment }: { place: Place; moment: Moment }) {
+interface WeatherSummaryProps {
+  place: Place;
+  moment: Moment;
+  temperatureHeight: number;
+}
+
+export function WeatherSummary({ place, moment, temperatureHeight }: WeatherSummaryProps) {
   const options = useFormatOptions(place);
   const isUnreachable = useIsWeatherUnreachable(place);
   const { weather, sun } = moment;
 
   if (!weather) {
     return (
-      <View style={styles.placeholder}>
+      <View style={[styles.row, { minHeight: temperatureHeight }]}>
         <OverlayText variant="heading">
           {isUnreachable ? WEATHER_UNAVAILABLE_TEXT : "Loading weather…"}
         </OverlayText>
@@ -30,25 +37,12 @@ export function WeatherSummary({ place, moment }: { place: Place; moment: Moment
     );
   }
 
-  const isDaily = weather.source === "daily";
   const icon = getConditionIcon(getCondition(weather.conditionCode).kind, isSunUp(sun));
   return (
     <>
-      <View style={styles.temperatureRow}>
-        <Icon source={icon} size={scaleSize(76)} />
-        <View accessible testID="temperature">
-          <OverlayText
-            maxFontSizeMultiplier={1}
-            style={isDaily ? styles.highAndLow : styles.temperature}
-          >
-            {describeTemperature(weather, options)}
-          </OverlayText>
-          {!isDaily && (
-            <OverlayText variant="heading" maxFontSizeMultiplier={1} style={styles.unit}>
-              {options.tempUnit}
-            </OverlayText>
-          )}
-        </View>
+      <View style={styles.row}>
+        <Icon source={icon} size={temperatureHeight * ICON_SIZE_RATIO} />
+        <Temperature weather={weather} units={options} height={temperatureHeight} />
       </View>
       <OverlayText testID="condition" variant="heading" style={styles.condition}>
         {describeCondition(weather)}
@@ -59,11 +53,6 @@ export function WeatherSummary({ place, moment }: { place: Place; moment: Moment
 }
 
 const styles = StyleSheet.create({
-  placeholder: { minHeight: TEMPERATURE_LINE_HEIGHT, justifyContent: "center" },
-  temperatureRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  temperature: { fontSize: scaleSize(84), lineHeight: TEMPERATURE_LINE_HEIGHT },
-  highAndLow: { fontSize: scaleSize(36), lineHeight: TEMPERATURE_LINE_HEIGHT },
-  // Places the unit letter under the degree sign.
-  unit: { position: "absolute", right: scaleSize(10), bottom: scaleSize(9) },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   condition: { marginBottom: SPACING.sm },
 });
