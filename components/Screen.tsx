@@ -14,6 +14,8 @@ interface ScreenProps extends Pick<ScrollViewProps, "refreshControl"> {
   headerAction?: IconButtonProps;
   /** Pass false when `children` provide their own scroll view. */
   isScrollable?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
 }
 
 const TAB_EDGES: Edge[] = ["top", "left", "right"];
@@ -27,6 +29,7 @@ export function Screen({
   headerAction,
   isScrollable = true,
   refreshControl,
+  footer,
 }: ScreenProps) {
   return (
     <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.screen}>
@@ -45,6 +48,7 @@ export function Screen({
       ) : (
         <View style={[styles.column, styles.screen]}>{children}</View>
       )}
+      {footer && <View style={styles.column}>{footer}</View>}
     </SafeAreaView>
   );
 }

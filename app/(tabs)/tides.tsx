@@ -1,0 +1,18 @@
+import { LocatingScreen } from "@/components/LocatingScreen";
+import { useLazyScreens } from "@/components/useLazyScreens";
+import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
+import { useActivePlace } from "@/contexts/usePlaces";
+
+export default function TidesRoute() {
+  return (
+    <TabRuntimeProvider>
+      <TidesTab />
+    </TabRuntimeProvider>
+  );
+}
+
+function TidesTab() {
+  const { TidesScreen } = useLazyScreens();
+  const place = useActivePlace();
+  return place ? <TidesScreen place={place} /> : <LocatingScreen title="Tides" />;
+}

@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function UnitsRoute() {
+  const { UnitsScreen } = useLazyScreens();
+  return <UnitsScreen />;
+}

@@ -1,0 +1,24 @@
+import type { Place } from "@/almanac/places/place";
+import { SCENE_IDS, SCENE_NAMES } from "@/almanac/sceneId";
+import { usePlaceActions } from "@/contexts/usePlaces";
+import { useSceneId } from "@/contexts/useReports";
+import { RadioField, type RadioOption } from "../forms/RadioField";
+
+export function PlaceSceneField({ place }: { place: Place }) {
+  const { updatePlace } = usePlaceActions();
+  const autoSceneId = useSceneId({ ...place, sceneId: "auto" });
+  const options: RadioOption<Place["sceneId"]>[] = [
+    { value: "auto", label: "Auto", description: `Now ${SCENE_NAMES[autoSceneId]}` },
+    ...SCENE_IDS.map((sceneId) => ({ value: sceneId, label: SCENE_NAMES[sceneId] })),
+  ];
+
+  return (
+    <RadioField
+      isCompact
+      label="Scene"
+      options={options}
+      value={place.sceneId}
+      onChange={(sceneId) => updatePlace(place.id, { sceneId })}
+    />
+  );
+}

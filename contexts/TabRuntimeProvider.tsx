@@ -1,0 +1,25 @@
+import { useRoute } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
+import { useMemo, type PropsWithChildren } from "react";
+import type { StoreApi } from "zustand";
+import { RuntimeContext, useRuntime } from "./RuntimeContext";
+
+function disableSubscriptions<State>(store: StoreApi<State>): StoreApi<State> {
+  return { ...store, subscribe: () => () => {} };
+}
+
+/** A hidden tab stays mounted. This stops store and clock updates to it until it is selected. */
+export function TabRuntimeProvider({ children }: PropsWithChildren) {
+  const runtime = useRuntime();
+  const { key } = useRoute();
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const pausedRuntime = useMemo(
+    () => ({
+      ...runtime,
+      store: disableSubscriptions(runtime.store),
+      clock: disableSubscriptions(runtime.clock),
+    }),
+    [runtime],
+  );
+  return <RuntimeContext value={isSelected ? runtime : pausedRuntime}>{children}</RuntimeContext>;
+}
