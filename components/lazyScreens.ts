@@ -15,3 +15,5 @@ export { SavedWallpaperScreen } from "./wallpaper/SavedWallpaperScreen";
 export { WidgetSetupScreen } from "./widgets/WidgetSetupScreen";
 export { NewWidgetScreen } from "./widgets/NewWidgetScreen";
 export { EditWidgetScreen } from "./widgets/EditWidgetScreen";
+export { ScenesScreen } from "./sceneChoice/ScenesScreen";
+export { BrightnessScreen } from "./settings/BrightnessScreen";

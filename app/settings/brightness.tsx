@@ -1,0 +1,6 @@
+import { useLazyScreens } from "@/components/useLazyScreens";
+
+export default function BrightnessRoute() {
+  const { BrightnessScreen } = useLazyScreens();
+  return <BrightnessScreen />;
+}

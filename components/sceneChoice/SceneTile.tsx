@@ -1,0 +1,42 @@
+import checkIcon from "@iconify-icons/ic/baseline-check-circle";
+import { StyleSheet, View } from "react-native";
+import { SCENE_NAMES, type SceneId } from "@/almanac/sceneId";
+import type { PreviewMoment } from "@/contexts/usePreviewMoment";
+import { AppPressable } from "../AppPressable";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { Scene } from "../scene/Scene";
+import { scaleSize, SPACING } from "../theme";
+
+interface SceneTileProps {
+  sceneId: SceneId;
+  preview: PreviewMoment;
+  width: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function SceneTile({ sceneId, preview, width, isSelected, onPress }: SceneTileProps) {
+  return (
+    <AppPressable
+      role="radio"
+      aria-label={SCENE_NAMES[sceneId]}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={{ width }}
+    >
+      <Scene sceneId={sceneId} {...preview} width={width} height={width} isAnimated={false} />
+      <View style={styles.caption}>
+        <AppText variant="heading" color={isSelected ? "accent" : "text"} style={styles.name}>
+          {SCENE_NAMES[sceneId]}
+        </AppText>
+        {isSelected && <Icon source={checkIcon} size={scaleSize(22)} color="accent" />}
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.sm },
+  name: { flex: 1 },
+});
