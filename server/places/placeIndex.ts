@@ -49,6 +49,8 @@ function addTown(index: SearchIndex, town: Town): void {
 
 function addAlternateNames(index: SearchIndex, town: Town, alternateNames: string[]): void {
   for (const alternateName of alternateNames) {
+    // Lowercase entries are machine transliterations ("twkyw"), which nobody types.
+    if (/^[a-z]/.test(alternateName)) continue;
     index.alternateNames.add(getSearchKeys(splitWords(alternateName)), town);
   }
   // Initials in common use ("NYC", "LA") rank as the name itself.

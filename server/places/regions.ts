@@ -62,7 +62,7 @@ export class RegionIndex {
     const id = `${countryCode}.${code}`;
     let region = this.regionsById.get(id);
     if (!region) {
-      const country = COUNTRY_NAMES.of(countryCode) ?? countryCode;
+      const country = COUNTRY_NAMES.of(countryCode)?.replace(" SAR China", "") ?? countryCode;
       region = { name: REGION_NAMES.get(id) ?? "", country, countryCode };
       this.regionsById.set(id, region);
       this.addQualifiers(region, REGION_ABBREVIATIONS[id] ?? code);

@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as createClient } from "axios";
 import { onTestFinished } from "vitest";
 import { startProviders } from "@/dev/providers/providers";
 import { parseConfig } from "@/server/config";
@@ -35,7 +35,7 @@ export async function startTestServer({
   });
 
   return {
-    client: axios.create({ baseURL: server.url, validateStatus: null }),
+    client: createClient({ baseURL: server.url, validateStatus: null }),
     providers,
     logLines,
     advanceClock: (durationMs: number) =>
