@@ -16,7 +16,7 @@ export interface Canvas extends Crop {
   addLayer(options: LayerOptions, draw: () => void): void;
 }
 
-function isOutlineList(outlines: Outline | Outline[]): outlines is Outline[] {
+export function isOutlineList(outlines: Outline | Outline[]): outlines is Outline[] {
   return Array.isArray(outlines[0]);
 }
 

@@ -4,9 +4,9 @@ import { STAGE_HEIGHT, STAGE_WIDTH, type Landscape } from "./landscape";
 
 /** The text regions of a frame, by how the picture makes room for them. */
 export interface TextLayout {
-  /** Text at the top of an upright frame. The subject moves below it. */
+  /** Text that leaves room for the whole landscape below it. */
   header?: Rect;
-  /** Text at the side of a wide frame. The subject moves to its right. */
+  /** Text that is too tall to be a header. The subject moves to its right. */
   sidebar?: Rect;
   footer?: Rect;
 }
@@ -22,34 +22,42 @@ export interface Crop {
   skyBand: Rect;
 }
 
-const MAX_UPRIGHT_ASPECT = 1.3;
-const MAX_HEADER_FRACTION = 0.66;
+const MAX_HEADER_FRACTION = 0.72;
 const MIN_VIEW_WIDTH = 470;
 const MIN_SKY_ABOVE_SUBJECT = { full: 130, glance: 60 };
-const HEADER_CLEARANCE = { full: 40, glance: 5 };
+const HEADER_CLEARANCE = { full: 54, glance: 5 };
 const MAX_SKY_BAND_WIDTH = 600;
 /** Exceeds the radius of the sun and of the moon. */
 const SKY_BAND_MARGIN = 40;
 
-function classifyTextRegions({ width, height, textRegions = [] }: Frame): TextLayout {
+function getViewBottom(subject: Rect, frame: Frame): number {
+  return frame.detail === "glance" ? subject.y + subject.height : STAGE_HEIGHT;
+}
+
+/** Returns the height of the view that puts `subject` below `header`. */
+function getHeightWithHeader(subject: Rect, frame: Frame, header: Rect): number {
+  const headerFraction = (header.y + header.height) / frame.height;
+  if (headerFraction > MAX_HEADER_FRACTION) return Infinity;
+  const groundHeight = getViewBottom(subject, frame) - subject.y;
+  return (groundHeight + HEADER_CLEARANCE[frame.detail]) / (1 - headerFraction);
+}
+
+function classifyTextRegions(subject: Rect, frame: Frame): TextLayout {
+  const { width, height, textRegions = [] } = frame;
   const footer = textRegions.find((region) => region.y >= height / 2);
   const upper = textRegions.find((region) => region.y < height / 2);
   const isHeader =
-    upper &&
-    width / height < MAX_UPRIGHT_ASPECT &&
-    upper.y + upper.height <= height * MAX_HEADER_FRACTION;
+    upper && (getHeightWithHeader(subject, frame, upper) * width) / height <= STAGE_WIDTH;
   return isHeader ? { header: upper, footer } : { sidebar: upper, footer };
 }
 
 function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): Rect {
   const aspect = frame.width / frame.height;
-  const bottom = frame.detail === "glance" ? subject.y + subject.height : STAGE_HEIGHT;
-  const groundHeight = bottom - subject.y;
-  const headerFraction = header ? (header.y + header.height) / frame.height : 0;
+  const bottom = getViewBottom(subject, frame);
   const preferredHeight = Math.max(
     MIN_VIEW_WIDTH / aspect,
-    groundHeight + MIN_SKY_ABOVE_SUBJECT[frame.detail],
-    (groundHeight + HEADER_CLEARANCE[frame.detail]) / (1 - headerFraction),
+    bottom - subject.y + MIN_SKY_ABOVE_SUBJECT[frame.detail],
+    header ? getHeightWithHeader(subject, frame, header) : 0,
   );
   const height = Math.min(preferredHeight, STAGE_WIDTH / aspect);
   const width = height * aspect;
@@ -75,7 +83,7 @@ function getSkyBand(view: Rect, horizonY: number, { header, sidebar }: TextLayou
 }
 
 export function getCrop({ subject, horizonY }: Landscape, frame: Frame): Crop {
-  const frameText = classifyTextRegions(frame);
+  const frameText = classifyTextRegions(subject, frame);
   const view = getView(subject, frame, frameText);
   const scale = frame.height / view.height;
   const toStageRect = (region?: Rect) =>

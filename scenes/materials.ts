@@ -15,6 +15,7 @@ export const SHARED_SLOT_NAMES = [
   "cloudShade",
   "sun",
   "glow",
+  "glitter",
   "scrim",
   "shadow",
   "foam",

@@ -36,6 +36,7 @@ function getSharedColors(light: LightColors<Oklab>): Record<SharedSlotName, Okla
     ...light,
     skyUpperMiddle: mixOklab(light.skyUpper, light.skyMiddle, 0.3),
     waterMiddle: mixOklab(light.waterFar, mixOklab(light.water, light.skyUpper, 0.2), 0.62),
+    glitter: mixOklab(light.sun, light.glow, 0.45),
     shadow: { l: light.shade.l * 0.34, a: light.shade.a * 0.6, b: light.shade.b * 0.6 },
     foam: mixOklab(mixOklab(light.lit, light.skyLower, 0.15), STAR, 0.14),
     precipitation: mixOklab(light.lit, STAR, 0.5),

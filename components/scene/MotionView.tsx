@@ -32,7 +32,7 @@ function toKeyframeStyle({
   };
 }
 
-function toAnimationKeyframes(keyframes: Keyframe[]): CSSAnimationKeyframes {
+function toAnimationKeyframes(keyframes: Keyframe[]): CSSAnimationKeyframes<ViewStyle> {
   return Object.fromEntries(
     keyframes.map((keyframe) => [`${(keyframe.at * 100).toFixed(3)}%`, toKeyframeStyle(keyframe)]),
   );

@@ -59,7 +59,7 @@ export const SAMPLE_FRAMES = {
   tablet: createFrame(820, 1120, "full", HEADER),
   square: createFrame(400, 400, "full"),
   phoneSideways: createFrame(844, 390, "full", SIDEBAR),
-  desktop: createFrame(1280, 740, "full", SIDEBAR),
+  desktop: createFrame(1280, 740, "full", { ...HEADER, width: 0.35 }),
   stage: createFrame(1500, 510, "full"),
   watch: createFrame(198, 242, "glance", { ...HEADER, width: 0.65 }, FOOTER),
   smallWidget: createFrame(158, 158, "glance", { ...HEADER, width: 0.6 }),

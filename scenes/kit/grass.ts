@@ -1,5 +1,7 @@
 import type { Canvas } from "../canvas";
-import { createControl, type Outline, type Point } from "./outline";
+import { STAGE_HEIGHT, STAGE_WIDTH } from "../landscape";
+import { closeLine, flattenLine, getLineY } from "./edges";
+import { createControl, parseOutline, type Outline, type Point } from "./outline";
 import { createRandom, scatterPositions } from "./random";
 
 /** (x, y) is the center of the roots. */
@@ -33,4 +35,22 @@ export function createGrass(canvas: Canvas, tufts: Tuft[]): Outline[] {
   return tufts
     .filter((tuft) => canvas.isInView(tuft.x, tuft.height))
     .flatMap((tuft) => createBlades({ ...tuft, bladeCount: Math.ceil(tuft.bladeCount * density) }));
+}
+
+/** Returns the ground below the path `crest`, which spans the stage, with an edge of short blades. */
+export function createGrassyBank(canvas: Canvas, crest: string, bladeHeight: number): Outline {
+  const ground = flattenLine(parseOutline(crest));
+  const random = createRandom(crest);
+  const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, canvas.isGlance ? 120 : 380).flatMap(
+    (x) => {
+      const y = getLineY(ground, x);
+      // The wave groups the blades into clumps.
+      const height = bladeHeight * random(0.3, 1.2) * (1 + 0.6 * Math.sin(x / 13));
+      return [
+        { x, y },
+        { x: x + 2 + height * random(-0.5, 0.6), y: y - height },
+      ];
+    },
+  );
+  return closeLine(edge, STAGE_HEIGHT + 1);
 }

@@ -4,6 +4,7 @@ import type { Keyframe, Motion } from "../drawing";
 export type Pose = Omit<Keyframe, "at">;
 
 const ORBIT_SEGMENT_COUNT = 16;
+const TURN_DURATION_MS = 500;
 
 /** Eases to `pose` and back. */
 export function createSwayMotion(pose: Pose, durationMs: number): Motion {
@@ -65,4 +66,18 @@ export function createAppearanceMotion(
       { ...endPose, at: 1, opacity: 0 },
     ],
   };
+}
+
+/** An orbit for a figure drawn facing its first direction of travel; it turns around at each end. */
+export function createCircuitMotion(radiusX: number, radiusY: number, durationMs: number): Motion {
+  const orbit = createOrbitMotion(radiusX, radiusY, durationMs);
+  const keyframes = orbit.keyframes.flatMap((keyframe) => {
+    const { at } = keyframe;
+    const getFacing = (fraction: number) => (fraction > 0.25 && fraction < 0.75 ? -1 : 1);
+    const offsets = at === 0.25 || at === 0.75 ? [-1, 1] : [0];
+    return offsets
+      .map((offset) => at + (offset * TURN_DURATION_MS) / 2 / durationMs)
+      .map((fraction) => ({ ...keyframe, at: fraction, scaleX: getFacing(fraction) }));
+  });
+  return { ...orbit, keyframes };
 }

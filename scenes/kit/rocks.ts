@@ -30,23 +30,25 @@ export function createRockFaces({
   lean = 0,
 }: Rock): RockFaces {
   const random = createRandom(x + y);
-  const rowCount = clamp(Math.round(height / 9), 2, 12);
+  const rowCount = clamp(Math.round(height / 8), 3, 12);
+  // A low rock has rounded shoulders; a tall one tapers evenly.
+  const profileExponent = clamp((height / width) * 0.7, 0.45, 0.8);
   const leftEdge: Point[] = [];
   const leftCrease: Point[] = [];
   const rightCrease: Point[] = [];
   const rightEdge: Point[] = [];
   for (let row = 0; row <= rowCount; row++) {
     const fraction = row / rowCount;
-    const rowWidth = width * lerp(topWidth, 1, fraction ** 0.7);
+    const rowWidth = width * lerp(topWidth, 1, fraction ** profileExponent);
     const centerX = x + lean * width * (1 - fraction);
     const createPoint = (across: number, rise: number) => ({
       x: centerX + rowWidth * across,
       y: row === rowCount ? y : y - (height * (rowCount - row + rise)) / rowCount,
     });
-    leftEdge.push(createPoint(random(-0.55, -0.44), random(-0.6, -0.1)));
+    leftEdge.push(createPoint(random(-0.58, -0.42), random(-0.65, 0.1)));
     leftCrease.push(createPoint(random(-0.24, -0.02), random(-0.2, 0.2)));
     rightCrease.push(createPoint(random(0.06, 0.28), random(-0.3, 0.1)));
-    rightEdge.push(createPoint(random(0.44, 0.55), random(-0.7, -0.2)));
+    rightEdge.push(createPoint(random(0.42, 0.58), random(-0.75, 0)));
   }
   const summit = [...rightCrease.slice(0, 1), ...leftCrease.slice(0, 1)];
   return {

@@ -72,7 +72,7 @@ export function drawGlitter(canvas: Canvas, top: number, bottom: number): void {
     }
   }
 
-  drawColumn("sun", SLOTS.sun, [bindNumber("sunY", 1.3, 0.4)]);
+  drawColumn("sun", SLOTS.glitter, [bindNumber("sunY", 1.3, 0.4)]);
   drawColumn("moon", SLOTS.moon, [
     bindOpacity("darkness", 0.4, 1),
     bindNumber("moonIllumination", 0, 0.9),

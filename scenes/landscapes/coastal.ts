@@ -2,7 +2,7 @@
 import type { Landscape } from "../landscape";
 import { drawBeach, drawTidePools } from "./coastal/beach";
 import { drawDune } from "./coastal/dune";
-import { drawHeadland } from "./coastal/headland";
+import { drawFootbridge, drawHeadland } from "./coastal/headland";
 import { drawGulls, drawSailboat, drawWhale } from "./coastal/life";
 import { drawBeam, drawKeepersHouse, drawLighthouse } from "./coastal/lighthouse";
 import { drawDistantCapes, drawMainland } from "./coastal/mainland";
@@ -21,10 +21,11 @@ export const coastal: Landscape = {
     drawSea(canvas);
     drawSailboat(canvas);
     drawWhale(canvas);
-    drawMainland(canvas);
     drawIntertidalRock(canvas);
+    drawMainland(canvas);
     drawSeaStacks(canvas);
     drawHeadland(canvas);
+    drawFootbridge(canvas);
     drawKeepersHouse(canvas);
     drawLighthouse(canvas);
     drawBeam(canvas);

@@ -23,13 +23,14 @@ export function createCumulus(base: Point, width: number, height: number, random
   const peakAt = random(0.36, 0.62);
   const left = base.x - width / 2;
   const crest: Point[] = [];
-  let fraction = 0.12;
-  while (fraction < 0.9) {
+  let fraction = 0.1;
+  while (fraction < 0.92) {
     const distance = (fraction - peakAt) / (fraction < peakAt ? peakAt : 1 - peakAt);
-    const profile = Math.exp(-3.6 * distance * distance);
-    crest.push({ x: left + width * fraction, y: base.y - height * profile * random(0.68, 0.92) });
-    // Billows are largest at the peak.
-    fraction += (0.04 + 0.085 * profile) * random(0.6, 1.35);
+    const profile = Math.exp(-4.2 * distance * distance);
+    crest.push({ x: left + width * fraction, y: base.y - height * profile * random(0.62, 0.88) });
+    // Large and small billows alternate, and both are largest at the peak.
+    const size = crest.length % 2 === 0 ? random(1.1, 1.7) : random(0.4, 0.75);
+    fraction += (0.05 + 0.085 * profile) * size;
   }
   return [
     { x: left, y: base.y },

@@ -1,23 +1,21 @@
 import { lerp } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import { bindOpacity } from "../kit/bindings";
-import { closeLine } from "../kit/edges";
 import { createCrossingMotion } from "../kit/motions";
-import type { Point } from "../kit/outline";
-import { createVerticalGradient } from "../kit/paint";
-import { createLens } from "../kit/primitives";
+import { createFadeStops, createVerticalGradient } from "../kit/paint";
 import { createRandom } from "../kit/random";
 import { SLOTS } from "../materials";
-import { createBillows, createCumulus } from "./cloudShapes";
+import { drawHorizonStreaks, drawOvercast } from "./cloudLayers";
+import { createCumulus } from "./cloudShapes";
 import { getHorizonY } from "./skyGradient";
 
 /** `across` and `altitude` are fractions of the sky that is free of text. */
 const CUMULUS_CLOUDS = [
-  { across: 0.14, altitude: 0.3, width: 170, minCover: 0.1 },
-  { across: 0.9, altitude: 0.6, width: 270, minCover: 0.25 },
-  { across: 0.3, altitude: 0.74, width: 210, minCover: 0.4 },
-  { across: 0.68, altitude: 0.26, width: 300, minCover: 0.5 },
-  { across: 0.02, altitude: 0.5, width: 320, minCover: 0.6 },
+  { across: 0.08, altitude: 0.24, width: 170, minCover: 0.1 },
+  { across: 0.88, altitude: 0.63, width: 270, minCover: 0.25 },
+  { across: 0.4, altitude: 0.56, width: 210, minCover: 0.4 },
+  { across: 0.66, altitude: 0.16, width: 300, minCover: 0.5 },
+  { across: 0.02, altitude: 0.42, width: 320, minCover: 0.6 },
 ];
 
 const MAX_CLOUD_BAND_HEIGHT = 430;
@@ -59,58 +57,29 @@ function drawCumulus(canvas: Canvas, cloud: (typeof CUMULUS_CLOUDS)[number]): vo
       ]),
     );
     if (canvas.isGlance) return;
-    const frontBase = { x: x + width * random(-0.16, 0.16), y: y + height * 0.08 };
+    // Lower billows, whose lit tops stand out against the shaded base.
+    const billows = [-0.1, 0.1].map((offset) =>
+      createCumulus(
+        { x: x + width * offset, y: y - 1 },
+        width * 0.56,
+        height * random(0.34, 0.54),
+        random,
+      ),
+    );
     canvas.fill(
-      [
-        createCumulus(frontBase, width * 0.78, height * 0.52, random),
-        createLens(x + width * random(-0.3, 0.3), y + height * 0.22, width * 0.5, height * 0.05),
-      ],
-      createVerticalGradient(y - height * 0.4, y + height * 0.25, [
-        { slot: SLOTS.cloudLit, opacity: 0.9 },
-        { slot: SLOTS.cloudLit, opacity: 0.3 },
-      ]),
+      billows,
+      createVerticalGradient(
+        y - height * 0.5,
+        y - 1,
+        createFadeStops(SLOTS.cloudLit, [0.95, 0.5, 0]),
+      ),
     );
   });
 }
 
-/** A bank of cloud across the view that fades out below its crest. */
-function drawCloudBank(
-  canvas: Canvas,
-  crestY: number,
-  billowWidth: number,
-  slot: number,
-  opacity: number,
-): void {
-  const { view } = canvas;
-  const random = createRandom(billowWidth);
-  const phase = random(0, 2 * Math.PI);
-  const step = billowWidth * (canvas.isGlance ? 1.6 : 1);
-  const crest: Point[] = [];
-  for (let x = view.x - step; x < view.x + view.width + 2 * step; x += step * random(0.45, 1.5)) {
-    const swell = Math.sin(phase + x / (billowWidth * 1.3)) + random(-0.35, 0.35);
-    crest.push({ x, y: crestY + swell * billowWidth * 0.26 });
-  }
-  const bottom = crestY + billowWidth * 1.5;
-  canvas.fill(
-    closeLine(createBillows(crest, random, 0.22), bottom),
-    createVerticalGradient(crestY - billowWidth * 0.4, bottom, [
-      { slot, opacity },
-      { slot, opacity: 0 },
-    ]),
-  );
-}
-
 export function drawClouds(canvas: Canvas): void {
   const { top, bottom } = getCloudBand(canvas);
-  canvas.addLayer({ opacities: [bindOpacity("cloudCover", 0.55, 0.95)] }, () => {
-    // The two highest banks may lie behind text, so they take the upper sky's dark colors.
-    if (!canvas.isGlance) drawCloudBank(canvas, top - 230, 120, SLOTS.skyUpper, 0.5);
-    drawCloudBank(canvas, top - 70, 96, SLOTS.skyTop, 0.4);
-    drawCloudBank(canvas, lerp(top, bottom, 0.12) + 44, 70, SLOTS.cloudShade, 0.85);
-    drawCloudBank(canvas, lerp(top, bottom, 0.62), 46, SLOTS.cloudShade, 0.6);
-  });
-  canvas.addLayer({ opacities: [bindOpacity("cloudCover", 0.05, 0.4)] }, () =>
-    drawCloudBank(canvas, bottom - 24, 21, SLOTS.cloudLit, 0.75),
-  );
+  drawHorizonStreaks(canvas, bottom);
+  drawOvercast(canvas, top, bottom);
   for (const cloud of CUMULUS_CLOUDS) drawCumulus(canvas, cloud);
 }

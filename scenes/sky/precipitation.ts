@@ -2,17 +2,16 @@ import { toRadians } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import type { Binding, Motion } from "../drawing";
 import { bindNumber, bindOpacity } from "../kit/bindings";
-import type { Outline } from "../kit/outline";
+import { parseOutlines, transformOutline } from "../kit/outline";
 import { createSolid } from "../kit/paint";
-import { createDiamond, createEllipse } from "../kit/primitives";
 import { createRandom, scatterPositions } from "../kit/random";
 import { SLOTS } from "../materials";
 import { drawHeaderSky } from "./skyGradient";
 
 interface ParticleField {
-  /** `size` is 0.6–1, times the enlargement of a glance crop. */
-  createParticle: (x: number, y: number, size: number) => Outline;
-  /** Particles in one vertical period of the pattern. */
+  /** Variants around (0, 0), in points. Whole numbers keep the path data short. */
+  particles: string;
+  /** Particles in one vertical period of the pattern, on an upright phone. */
   countPerTile: number;
   /** Stage units per second. */
   speed: number;
@@ -20,33 +19,38 @@ interface ParticleField {
   intensity: Binding;
 }
 
-const MAX_SLANT_DEG = 24;
-const TILES_PER_VIEW = 3;
+const MAX_SLANT_DEG = 20;
+const TILES_PER_VIEW = 4;
+const PHONE_FIELD_WIDTH = 850;
+/** Below this many points per stage unit, particles are drawn at half size. */
+const SMALL_CROP_SCALE = 0.38;
 
 /** Draws a vertically periodic field that covers the view at every slant, and falls by one period. */
 function drawParticleField(canvas: Canvas, field: ParticleField): void {
-  const { view, isGlance } = canvas;
+  const { view, scale, isGlance } = canvas;
   const random = createRandom(field.speed);
   const pivot = { x: view.x + view.width / 2, y: view.y + view.height / 2 };
-  const sine = Math.sin(toRadians(MAX_SLANT_DEG));
-  const width = view.width + view.height * sine;
-  const height = view.height + view.width * sine;
-  const period = height / TILES_PER_VIEW;
-  const count = Math.round(field.countPerTile * (isGlance ? 0.3 : 1));
-  const particles = scatterPositions(
-    random,
-    pivot.x - width / 2,
-    pivot.x + width / 2,
-    count,
-  ).flatMap((x) => {
-    const lowestY = pivot.y + height / 2 - random(0, period);
-    const size = random(0.6, 1) * (isGlance ? 1.8 : 1);
-    // One more tile waits above the view, unless the field never moves.
-    const tileCount = isGlance ? TILES_PER_VIEW : TILES_PER_VIEW + 1;
-    return Array.from({ length: tileCount }, (_, tile) =>
-      field.createParticle(x, lowestY - tile * period, size),
-    );
-  });
+  const slantRad = toRadians(MAX_SLANT_DEG);
+  const width = view.width * Math.cos(slantRad) + view.height * Math.sin(slantRad);
+  const height = view.height * Math.cos(slantRad) + view.width * Math.sin(slantRad);
+  const roundToPoint = (length: number) => Math.round(length * scale) / scale;
+  const period = roundToPoint(height / TILES_PER_VIEW);
+  // One more tile waits above the view, unless the field never moves.
+  const tileCount = isGlance ? TILES_PER_VIEW : TILES_PER_VIEW + 1;
+  const count = Math.round(field.countPerTile * (isGlance ? 0.34 : width / PHONE_FIELD_WIDTH));
+  const variants = parseOutlines(field.particles);
+  const particleScale = (scale < SMALL_CROP_SCALE ? 0.5 : 1) / scale;
+
+  const particles = scatterPositions(random, -width / 2, width / 2, count).flatMap(
+    (offsetX, index) => {
+      const variant = variants[index % variants.length] ?? [];
+      const x = pivot.x + roundToPoint(offsetX);
+      const lowestY = pivot.y + roundToPoint(height / 2 - random(0, period));
+      return Array.from({ length: tileCount }, (_, tile) =>
+        transformOutline(variant, { x, y: lowestY - tile * period, scale: particleScale }),
+      );
+    },
+  );
   const fall: Motion = {
     durationMs: (period / field.speed) * 1000,
     easing: "linear",
@@ -58,45 +62,37 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
   );
 }
 
-function createStreak(x: number, y: number, width: number, length: number): Outline {
-  return [
-    { x, y: y - length },
-    { x: x + width / 2, y },
-    { x: x - width / 2, y },
-  ];
-}
-
 export function drawRain(canvas: Canvas): void {
   drawParticleField(canvas, {
-    createParticle: (x, y, size) => createStreak(x, y, 1.5 * size, 28 * size),
-    countPerTile: 72,
+    particles: "M0-16 1 0 0 0 M0-22 1 0 0 0 M0-28 1 0 0 0",
+    countPerTile: 76,
     speed: 520,
-    opacity: 0.5,
+    opacity: 0.6,
     intensity: bindOpacity("rainIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
-    createParticle: (x, y, size) => createStreak(x, y, 2.1 * size, 72 * size),
-    countPerTile: 40,
+    particles: "M0-44 1 0 0 0 M0-62 1.5 0 0 0",
+    countPerTile: 44,
     speed: 900,
-    opacity: 0.5,
-    intensity: bindOpacity("rainIntensity", 0.5, 0.95),
+    opacity: 0.55,
+    intensity: bindOpacity("rainIntensity", 0.5, 0.9),
   });
 }
 
 export function drawSnow(canvas: Canvas): void {
   drawParticleField(canvas, {
-    createParticle: (x, y, size) => createDiamond(x, y, 2.2 * size),
-    countPerTile: 52,
+    particles: "M-1 0 0-1 1 0 0 1 M-1-1 1-2 2 0 0 1 M-2 0-1-2 1-1 0 1",
+    countPerTile: 56,
     speed: 34,
-    opacity: 0.85,
+    opacity: 0.95,
     intensity: bindOpacity("snowIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
-    createParticle: (x, y, size) => createEllipse(x, y, Math.min(3.9, 3.4 * size)),
-    countPerTile: 20,
+    particles: "M0-2Q2-2 2 0 2 2 0 2-2 2-2 0-2-2 0-2",
+    countPerTile: 28,
     speed: 62,
-    opacity: 0.9,
-    intensity: bindOpacity("snowIntensity", 0.45, 0.85),
+    opacity: 0.95,
+    intensity: bindOpacity("snowIntensity", 0.45, 0.8),
   });
 }
 

@@ -1,16 +1,15 @@
 import { lerp } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import type { Rect, Slot } from "../drawing";
-import { bindConstant, bindNumber } from "../kit/bindings";
-import { createRadialGradient, createVerticalGradient } from "../kit/paint";
+import { bindNumber } from "../kit/bindings";
+import { createHorizontalGradient, createVerticalGradient } from "../kit/paint";
 import { createRect } from "../kit/primitives";
 import { SLOTS } from "../materials";
 
-// Samples of a smoothstep: a linear ramp would show an edge at each end.
-const FALLOFF = [1, 0.9, 0.65, 0.35, 0.1, 0];
-const FOOTER_FADE_HEIGHT = 90;
-/** The sidebar's scrim fades out between 1 and this multiple of the radius that covers the text. */
-const SIDEBAR_FADE_FACTOR = 1.6;
+// Eased at both ends, where a linear ramp would show an edge.
+const FALLOFF = [1, 0.91, 0.7, 0.45, 0.24, 0.1, 0.025, 0];
+const FOOTER_FADE_HEIGHT = 100;
+const SIDEBAR_FADE_WIDTH = 560;
 
 function createScrimStops(slot: Slot, fadeStart: number) {
   return FALLOFF.map((opacity, index) => ({
@@ -20,16 +19,13 @@ function createScrimStops(slot: Slot, fadeStart: number) {
   }));
 }
 
-/** An elliptical vignette that is uniform up to the region's bottom right corner. */
 function drawSidebarScrim(canvas: Canvas, region: Rect): void {
-  const pivot = { x: region.x + region.width * 0.4, y: region.y + region.height * 0.4 };
-  const radius = region.width * 0.6 * Math.SQRT2 * SIDEBAR_FADE_FACTOR;
-  const scaleY = bindConstant(region.height / region.width);
-  canvas.addLayer({ pivot, scaleY, opacities: [bindNumber("scrimOpacity")] }, () =>
-    canvas.fill(
-      createRect(pivot.x - radius, pivot.y - radius, radius * 2, radius * 2),
-      createRadialGradient(pivot, radius, createScrimStops(SLOTS.scrim, 1 / SIDEBAR_FADE_FACTOR)),
-    ),
+  const { x, y, height } = canvas.view;
+  const uniformWidth = region.x + region.width - x;
+  const width = uniformWidth + SIDEBAR_FADE_WIDTH;
+  const stops = createScrimStops(SLOTS.scrim, uniformWidth / width);
+  canvas.addLayer({ opacities: [bindNumber("scrimOpacity")] }, () =>
+    canvas.fill(createRect(x, y, width, height), createHorizontalGradient(x, x + width, stops)),
   );
 }
 

@@ -7,9 +7,9 @@ import { SLOTS } from "../materials";
 /** `position` runs from the bottom of the dark upper sky (0) to the horizon (1). */
 const LOWER_SKY_STOPS = [
   { slot: SLOTS.skyUpper, position: 0, headerOpacity: 1 },
-  { slot: SLOTS.skyUpperMiddle, position: 0.15, headerOpacity: 0.6 },
-  { slot: SLOTS.skyMiddle, position: 0.38, headerOpacity: 0 },
-  { slot: SLOTS.skyLower, position: 0.68, headerOpacity: 0 },
+  { slot: SLOTS.skyUpperMiddle, position: 0.19, headerOpacity: 0.6 },
+  { slot: SLOTS.skyMiddle, position: 0.44, headerOpacity: 0 },
+  { slot: SLOTS.skyLower, position: 0.73, headerOpacity: 0 },
   { slot: SLOTS.skyHorizon, position: 1, headerOpacity: 0 },
 ];
 
@@ -20,9 +20,7 @@ export function getHorizonY({ skyBand }: Canvas): number {
 function getSkyStops(canvas: Canvas) {
   const { view, text } = canvas;
   const skyHeight = getHorizonY(canvas) - view.y;
-  const upperOffset = text.header
-    ? (text.header.y + text.header.height - view.y) / skyHeight
-    : 0.33;
+  const upperOffset = text.header ? (text.header.y + text.header.height - view.y) / skyHeight : 0.3;
   return [
     { slot: SLOTS.skyTop, offset: 0, headerOpacity: 1 },
     ...LOWER_SKY_STOPS.map((stop) => ({ ...stop, offset: lerp(upperOffset, 1, stop.position) })),

@@ -26,14 +26,17 @@ export function drawStars(canvas: Canvas): void {
   const createPaint = (opacities: number[]) =>
     createVerticalGradient(view.y, horizonY, createFadeStops(SLOTS.star, opacities));
 
-  const faintStars = scatterStars(isGlance ? 36 : 120).map(({ x, y }) =>
-    createDiamond(x, y, random(0.55, 1.25) / scale),
+  const faintStars = scatterStars(isGlance ? 36 : Math.round(Math.sqrt(view.width) * 4.6)).map(
+    ({ x, y }) => createDiamond(x, y, random(0.55, 1.25) / scale),
   );
   canvas.addLayer({ opacities: NIGHT_SKY_OPACITIES }, () =>
-    canvas.fill(faintStars, createPaint([0.42, 0.4, 0.36, 0.15])),
+    canvas.fill(
+      faintStars,
+      createPaint(text.header ? [0.42, 0.38, 0.34, 0.15] : [0.6, 0.6, 0.5, 0.15]),
+    ),
   );
 
-  const brightStars = scatterStars(isGlance ? 14 : 34)
+  const brightStars = scatterStars(isGlance ? 14 : 30)
     .filter((star) => !isInside(star, text.header ?? text.sidebar))
     .map(({ x, y }) => createEllipse(x, y, random(0.5, isGlance ? 0.7 : 1.15) / scale));
   const opacities = [bindOpacity("darkness", 0.1, 0.8), bindOpacity("skyClarity", 0.4, 1)];

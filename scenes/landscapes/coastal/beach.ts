@@ -1,8 +1,9 @@
 import type { Canvas } from "@/scenes/canvas";
 import { closeLine, smoothOutline } from "@/scenes/kit/edges";
-import { parseOutlines, transformOutline, transformPath } from "@/scenes/kit/outline";
-import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
-import { createRect } from "@/scenes/kit/primitives";
+import { parseOutlines, transformOutline, transformPath, type Outline } from "@/scenes/kit/outline";
+import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { createLens, createRect } from "@/scenes/kit/primitives";
+import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
@@ -36,10 +37,7 @@ const STARFISH = "M0-6 1.5-2 6-2 2.5 1 4 5 0 2.6-4 5-2.5 1-6-2-1.5-2";
 export function drawBeach(canvas: Canvas): void {
   const flats = createRect(0, 750, STAGE_WIDTH, STAGE_HEIGHT - 750);
   canvas.fill(flats, wetSand.lit);
-  canvas.fill(
-    flats,
-    createVerticalGradient(835, 935, createFadeStops(SLOTS.skyHorizon, [0.55, 0])),
-  );
+  canvas.fill(flats, createVerticalGradient(835, 935, createFadeStops(SLOTS.skyHorizon, [0.4, 0])));
   const driftLine = transformOutline(createShoreLine(-7, 4), {
     y: HORIZON_Y * (1 - HIGH_WATER_SCALE),
     scaleY: HIGH_WATER_SCALE,
@@ -50,14 +48,23 @@ export function drawBeach(canvas: Canvas): void {
   );
 }
 
+function createSandRipples(): Outline[] {
+  const random = createRandom("sand");
+  return scatterPositions(random, 0, STAGE_WIDTH, 26).flatMap((x) => {
+    const y = random(878, 940);
+    return [0, 1, 2].map((row) => createLens(x + row * 9, y + row * 4.5, random(22, 48), 1.1));
+  });
+}
+
 /** Lies under the sea layer, which covers it as the tide rises. */
 export function drawTidePools(canvas: Canvas): void {
+  if (!canvas.isGlance) canvas.fill(createSandRipples(), createSolid(wetSand.shade, 0.2));
   const pools = parseOutlines(POOLS).map(smoothOutline);
   canvas.fill(
     pools.map((pool) => transformOutline(pool, { y: -1.8 })),
     wetSand.mid,
   );
-  canvas.fill(pools, createVerticalGradient(850, 920, [SLOTS.skyLower, SLOTS.skyMiddle]));
+  canvas.fill(pools, createVerticalGradient(850, 920, [SLOTS.waterFar, SLOTS.skyMiddle]));
   drawRocks(canvas, POOL_ROCKS, wetRock);
   canvas.fill(
     POOL_ROCKS.flatMap(({ x, y, width }) => transformPath(WEED, { x, y, scale: width / 38 })),

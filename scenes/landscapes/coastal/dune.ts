@@ -45,7 +45,7 @@ function drawThrift(canvas: Canvas): void {
     dune.lit,
   );
   canvas.fill(
-    blossoms.map(({ x, y }) => createEllipse(x, y, random(2.4, 3.6), 2.5)),
+    blossoms.map(({ x, y }) => createEllipse(x, y, random(2, 3), 2.2)),
     createVerticalGradient(920, 990, [thrift.lit, thrift.shade]),
   );
 }
@@ -61,11 +61,11 @@ export function drawDune(canvas: Canvas): void {
     wetRock,
   );
   canvas.fill(
-    createGrass(canvas, scatterTufts(44)),
+    createGrass(canvas, scatterTufts(36)),
     createVerticalGradient(870, 975, [weed.lit, dune.lit]),
   );
   canvas.fill(
-    [closeLine(CREST, STAGE_HEIGHT + 1), ...createGrass(canvas, scatterTufts(64))],
+    [closeLine(CREST, STAGE_HEIGHT + 1), ...createGrass(canvas, scatterTufts(50))],
     createVerticalGradient(880, 990, [dune.lit, dune.shade]),
   );
   if (!canvas.isGlance) drawThrift(canvas);

@@ -7,26 +7,26 @@ import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { whitewash, iron } = MATERIALS;
+const { whitewash, redPaint, iron } = MATERIALS;
 
-const SAILS = "M-0.5-4-0.5-31Q-9-19-12-4 M1-4 1-27Q9-16 11-5";
-const HULL = "M-12-2.6 13-3 9 1.4-10 1.4";
+const MAINSAIL = "M-0.5-4-0.5-31Q-9-19-12-4";
+const JIB_AND_HULL = "M1-4 1-27Q9-16 11-5 M-12-2.6 13-3 9 1.4-10 1.4";
 const WHALE_BACK = "M-8 0Q0-6 12-3L15-5 16-2 24 0";
 const SPOUT = "M-0.6-2Q-1-12-6-16Q-10-23-3-24Q0-28 4-24Q11-23 6-16Q1-12 0.6-2";
 
 export function drawSailboat(canvas: Canvas): void {
-  const position = { x: 846, y: 684, scale: 0.9 };
+  const position = { x: 868, y: 681, scale: 0.8 };
   canvas.addLayer(
     { opacities: LIFE_OPACITIES, motions: [createCrossingMotion(-240, 110, 420_000)] },
     () => {
-      canvas.fill(transformPath(SAILS, position), whitewash.lit);
-      canvas.fill(transformPath(HULL, position), iron.lit);
+      canvas.fill(transformPath(MAINSAIL, position), whitewash.left);
+      canvas.fill(transformPath(JIB_AND_HULL, position), redPaint.lit);
     },
   );
 }
 
 export function drawWhale(canvas: Canvas): void {
-  const pivot = { x: 780, y: 708 };
+  const pivot = { x: 782, y: 712 };
   const surfacing = createAppearanceMotion(
     { scaleX: 0.6, scaleY: 0.1 },
     { x: -4, scaleX: 1.2 },
@@ -49,7 +49,7 @@ export function drawGulls(canvas: Canvas): void {
   const gulls = [
     { x: 872, y: 536, wingspan: 32, bankDeg: -10 },
     { x: 902, y: 574, wingspan: 22, bankDeg: 8 },
-    { x: 846, y: 584, wingspan: 16, bankDeg: -4 },
+    { x: 852, y: 566, wingspan: 16, bankDeg: -4 },
   ];
   drawBirds(canvas, canvas.isGlance ? gulls.slice(0, 2) : gulls, whitewash.lit, iron.mid);
 }

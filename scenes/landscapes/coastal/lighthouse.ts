@@ -59,11 +59,10 @@ export function drawBeam(canvas: Canvas): void {
     canvas.fill(transformPath(LANTERN + WINDOWS, BASE), createSolid(SLOTS.lampCore, 0.88));
   });
   const opacities = [...LAMP_OPACITIES, bindNumber("darkness", 0.65, 1)];
-  const paint = createRadialGradient(
-    LAMP,
-    BEAM_LENGTH,
-    createFadeStops(SLOTS.lampCore, [0.42, 0.17, 0.06, 0]),
-  );
+  const paint = createRadialGradient(LAMP, BEAM_LENGTH, [
+    { slot: SLOTS.lampCore, opacity: 0.5 },
+    ...createFadeStops(SLOTS.lamp, [0.2, 0.07, 0]),
+  ]);
   canvas.addLayer(
     { pivot: LAMP, opacities, motions: [createSwayMotion({ scaleX: -1 }, 16_000)] },
     () => {

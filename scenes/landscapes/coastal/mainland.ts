@@ -1,60 +1,63 @@
 import type { Canvas } from "@/scenes/canvas";
-import { closeLine, roughenLine } from "@/scenes/kit/edges";
 import { parseOutline } from "@/scenes/kit/outline";
-import { createVerticalGradient } from "@/scenes/kit/paint";
-import { createRandom } from "@/scenes/kit/random";
 import { drawRidge } from "@/scenes/kit/ridges";
-import { drawRocks } from "@/scenes/kit/rocks";
 import { drawFirs, scatterFirs } from "@/scenes/kit/trees";
+import { drawCliff, type Cliff } from "./cliff";
 import { HORIZON_Y, MATERIALS } from "./materials";
 
-const { farCape, nearCape, farFir, farRock, turf } = MATERIALS;
+const { farCape, nearCape, farFir, fir } = MATERIALS;
+
+export const MAINLAND_FOOTINGS = [
+  { x: 1316, y: 790, width: 90 },
+  { x: 1420, y: 800, width: 130 },
+];
+
+const MAINLAND: Cliff = {
+  silhouette: `M1270 788 1276 768 1284 758 1281 738 1286 724 1283 706 1400 694 1520 674 1700 690 2000 700 2000 880 1930 872 1870 858 1790 852
+    1730 836 1640 830 1570 816 1490 812 1478 799 1440 802 1410 798 1362 801 1352 790 1320 788 1296 792`,
+  leftFaces: `M1270 788 1276 768 1284 758 1281 738 1286 724 1283 706 1316 708 1312 734 1303 744 1304 768 1296 792
+    M1376 712 1424 706 1416 738 1402 748 1398 776 1388 799 1362 801 1352 790 1360 764 1372 750
+    M1500 720 1530 696 1572 704 1560 746 1544 758 1540 790 1528 814 1490 812 1478 799 1486 770 1498 756
+    M1660 790 1690 776 1684 808 1672 832 1640 830
+    M1790 770 1846 752 1838 792 1822 806 1816 854 1790 852 1760 844 1770 808 1784 796
+    M1930 812 1968 800 1958 842 1946 874 1930 872 1904 866 1914 836`,
+  rightFaces: `M1338 710 1376 712 1372 750 1360 764 1352 790 1328 788 1334 762 1330 740
+    M1456 700 1510 700 1500 720 1498 756 1486 770 1478 799 1440 802 1448 774 1444 750 1458 730
+    M1596 716 1660 770 1660 790 1640 830 1588 820 1598 790 1590 762
+    M1716 780 1790 770 1784 796 1770 808 1760 844 1730 836 1712 835 1720 808
+    M1876 760 1930 812 1914 836 1904 866 1870 858 1878 826 1868 800`,
+  cracks: `M1284 750 1332 738 1332 742 M1364 768 1446 752 1446 756 1400 763 M1378 736 1452 722 1451 726 M1500 748 1590 730 1590 735 1544 742
+    M1488 788 1594 770 1595 775 1540 781 M1776 816 1870 798 1871 803 1822 810`,
+  turf: `M1280 706 1296 697 1380 688 1450 668 1540 650 1680 642 1820 622 2000 610 2000 806 1966 808 1936 820 1906 800 1878 770 1844 760 1800 776
+    1756 792 1722 790 1692 782 1660 796 1630 764 1602 726 1570 712 1532 704 1502 724 1466 712 1426 714 1384 722 1346 716 1314 716`,
+  sunlitTurf: `M1280 705Q1290 694 1330 692Q1390 688 1450 666Q1520 644 1620 644Q1800 624 2000 606L2000 700Q1880 690 1800 716Q1720 750 1660 720Q1590 680 1520 686Q1440 704 1280 705
+    M1760 760Q1850 722 1930 742Q1970 752 2000 746L2000 780Q1940 790 1900 760Q1850 738 1760 760`,
+};
+
+const FOREST_EDGE = "M1400 682 1540 648 1680 638 1820 624 2000 606";
+const GROVE = "M1600 676 1760 700 1860 690 2000 716";
+
+const CAPES = [
+  { crest: "M0 606 90 596 200 634 290 630 440 674", material: farCape },
+  { crest: "M1210 674 1330 650 1450 590 1540 598 1680 530 1820 545 2000 490", material: farCape },
+  { crest: "M0 640 70 636 150 658 250 674", material: nearCape },
+  { crest: "M1300 674 1440 634 1560 622 1700 580 1850 584 2000 550", material: nearCape },
+];
 
 export function drawDistantCapes(canvas: Canvas): void {
-  drawRidge(canvas, {
-    crest:
-      "M0 628 90 618 200 644 290 640 420 674 1080 674 1170 652 1240 660 1330 640 1450 590 1540 598 1680 540 1820 560 2000 505",
-    baseY: HORIZON_Y + 3,
-    material: farCape,
-  });
-  drawRidge(canvas, {
-    crest: "M1190 675 1270 664 1350 660 1440 630 1560 622 1700 585 1850 590 2000 560",
-    baseY: HORIZON_Y + 4,
-    material: nearCape,
-  });
+  for (const cape of CAPES) drawRidge(canvas, { ...cape, baseY: HORIZON_Y + 3 });
 }
 
-/** The wooded shore beyond the headland, which only wide crops show. */
+/** The wooded shore beyond the footbridge, which only wide crops show. */
 export function drawMainland(canvas: Canvas): void {
-  if (!canvas.isInView(1650, 370)) return;
-  const crest = roughenLine(
-    parseOutline("M1280 770 1340 716 1430 690 1540 650 1680 634 1820 600 2000 590"),
-    createRandom("mainland"),
-    0.03,
-    30,
-  );
-  canvas.fill(closeLine(crest, 776), createVerticalGradient(620, 790, [farFir.mid, turf.mid]));
-  drawFirs(
-    canvas,
-    scatterFirs({
-      ground: crest,
-      left: 1380,
-      right: 2000,
-      count: 34,
-      minHeight: 34,
-      maxHeight: 70,
-    }),
-    farFir,
-  );
-  drawRocks(
-    canvas,
-    [
-      { x: 1400, y: 780, width: 110, height: 58, topWidth: 0.6 },
-      { x: 1530, y: 782, width: 160, height: 84, topWidth: 0.55, lean: 0.1 },
-      { x: 1650, y: 780, width: 90, height: 40, topWidth: 0.5 },
-      { x: 1790, y: 783, width: 200, height: 104, topWidth: 0.6, lean: -0.08 },
-      { x: 1950, y: 781, width: 140, height: 66, topWidth: 0.6 },
-    ],
-    farRock,
-  );
+  const forest = {
+    ground: parseOutline(FOREST_EDGE),
+    left: 1410,
+    right: 2000,
+    count: canvas.isGlance ? 14 : 46,
+  };
+  drawFirs(canvas, scatterFirs({ ...forest, minHeight: 38, maxHeight: 76 }), farFir);
+  drawCliff(canvas, MAINLAND);
+  const grove = { ground: parseOutline(GROVE), left: 1640, right: 2000, count: 8 };
+  drawFirs(canvas, scatterFirs({ ...grove, minHeight: 70, maxHeight: 140 }), fir);
 }

@@ -49,12 +49,19 @@ export function drawSea(canvas: Canvas): void {
   const outerBar = createShoreLine(34, 5);
 
   canvas.addLayer(tide, () => {
+    // The film that each wave leaves on the sand mirrors the sky.
+    canvas.fill(joinLines(innerBar, createShoreLine(-9, 4)), createSolid(SLOTS.skyLower, 0.5));
     canvas.fill(closeLine(edge, HORIZON_Y), createWaterGradient(HORIZON_Y, 820));
-    canvas.fill(joinLines(outerBar, edge), createSolid(MATERIALS.shallows.mid, 0.32));
+    if (!canvas.isGlance)
+      canvas.fill(
+        joinLines(createShoreLine(58, 7), edge),
+        createSolid(MATERIALS.shallows.mid, 0.13),
+      );
+    canvas.fill(joinLines(outerBar, edge), createSolid(MATERIALS.shallows.mid, 0.28));
     canvas.fill(joinLines(innerBar, edge), createSolid(MATERIALS.shallows.lit, 0.45));
     drawRipples(canvas, HORIZON_Y, 800);
   });
-  drawGlitter(canvas, HORIZON_Y, 830);
+  drawGlitter(canvas, HORIZON_Y, 826);
   canvas.addLayer({ ...tide, motions: [createSwayMotion({ y: 1.8, opacity: 0.8 }, 7000)] }, () => {
     canvas.fill(
       [createFoam(edge, 2, 7), createFoam(innerBar, -1.2, 2.8)],
