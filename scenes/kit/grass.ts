@@ -3,6 +3,7 @@ import { STAGE_HEIGHT, STAGE_WIDTH } from "../landscape";
 import { closeLine, flattenLine, getLineY } from "./edges";
 import { createControl, parseOutline, type Outline, type Point } from "./outline";
 import { createRandom, scatterPositions } from "./random";
+import { snapOutline } from "./snap";
 
 /** (x, y) is the center of the roots. */
 export interface Tuft extends Point {
@@ -41,16 +42,15 @@ export function createGrass(canvas: Canvas, tufts: Tuft[]): Outline[] {
 export function createGrassyBank(canvas: Canvas, crest: string, bladeHeight: number): Outline {
   const ground = flattenLine(parseOutline(crest));
   const random = createRandom(crest);
-  const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, canvas.isGlance ? 120 : 380).flatMap(
-    (x) => {
-      const y = getLineY(ground, x);
-      // The wave groups the blades into clumps.
-      const height = bladeHeight * random(0.3, 1.2) * (1 + 0.6 * Math.sin(x / 13));
-      return [
-        { x, y },
-        { x: x + 2 + height * random(-0.5, 0.6), y: y - height },
-      ];
-    },
-  );
-  return closeLine(edge, STAGE_HEIGHT + 1);
+  const bladeCount = Math.round(Math.min(canvas.scale, 0.8) * 560);
+  const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, bladeCount).flatMap((x) => {
+    const y = getLineY(ground, x);
+    // The wave groups the blades into clumps.
+    const height = bladeHeight * random(0.3, 1.2) * (1 + 0.6 * Math.sin(x / 13));
+    return [
+      { x, y },
+      { x: x + 2 + height * random(-0.5, 0.6), y: y - height },
+    ];
+  });
+  return snapOutline(canvas, closeLine(edge, STAGE_HEIGHT + 2));
 }

@@ -1,0 +1,33 @@
+import { isOutlineList, type Canvas } from "../canvas";
+import type { Paint, Slot } from "../drawing";
+import { reflectOutline } from "./outline";
+import { snapOutline } from "./snap";
+
+// Ripples hide small detail, so the kit may draw a reflection as if it were this much smaller.
+const DETAIL_FACTOR = 0.5;
+
+/** Returns a canvas that draws upside down below `waterY`. It does not mirror layer options. */
+export function createMirrorCanvas(canvas: Canvas, waterY: number, heightFactor = 1): Canvas {
+  const reflectY = (y: number) => waterY + (waterY - y) * heightFactor;
+
+  function reflectPaint(paint: Paint | Slot): Paint | Slot {
+    if (typeof paint === "number" || paint.type === "solid") return paint;
+    if (paint.type === "radial") return { ...paint, cy: reflectY(paint.cy) };
+    return { ...paint, y1: reflectY(paint.y1), y2: reflectY(paint.y2) };
+  }
+
+  return {
+    ...canvas,
+    scale: canvas.scale * DETAIL_FACTOR,
+    isGlance: true,
+    fill(outlines, paint) {
+      const outlineList = isOutlineList(outlines) ? outlines : [outlines];
+      canvas.fill(
+        outlineList.map((outline) =>
+          snapOutline(canvas, reflectOutline(outline, waterY, heightFactor)),
+        ),
+        reflectPaint(paint),
+      );
+    },
+  };
+}

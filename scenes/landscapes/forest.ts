@@ -1,0 +1,31 @@
+// A waterfall among misty ridges of firs. Its stream winds through a clearing with a camp and deer.
+import type { Landscape } from "../landscape";
+import { drawCampfire, drawTent } from "./forest/camp";
+import { drawClearing, drawForestEdge } from "./forest/clearing";
+import { drawCliff } from "./forest/cliff";
+import { drawDeer, drawSongbirds } from "./forest/life";
+import { HORIZON_Y, MATERIALS } from "./forest/materials";
+import { drawMistyRidges, drawSunbeams, drawWoodedSlopes } from "./forest/ridges";
+import { drawUndergrowth } from "./forest/undergrowth";
+import { drawStream, drawWaterfall } from "./forest/water";
+
+export const forest: Landscape = {
+  materials: MATERIALS,
+  horizonY: HORIZON_Y,
+  subject: { x: 800, y: 446, width: 400, height: 480 },
+  draw(canvas) {
+    drawMistyRidges(canvas);
+    drawSunbeams(canvas);
+    drawCliff(canvas);
+    drawWoodedSlopes(canvas);
+    drawClearing(canvas);
+    drawStream(canvas);
+    drawWaterfall(canvas);
+    drawForestEdge(canvas);
+    drawTent(canvas);
+    drawCampfire(canvas);
+    drawDeer(canvas);
+    drawSongbirds(canvas);
+    drawUndergrowth(canvas);
+  },
+};

@@ -1,0 +1,41 @@
+import type { Canvas } from "@/scenes/canvas";
+import { createFerns, type Fern } from "@/scenes/kit/ferns";
+import { createGrassyBank } from "@/scenes/kit/grass";
+import { createVerticalGradient } from "@/scenes/kit/paint";
+import { drawSpruces } from "@/scenes/kit/spruces";
+import type { Fir } from "@/scenes/kit/trees";
+import { MATERIALS } from "./materials";
+
+const { nearFir, floor } = MATERIALS;
+
+const CREST =
+  "M0 920Q200 916 380 956Q540 972 660 936Q780 920 880 952Q1020 984 1140 960Q1260 926 1380 950Q1560 980 1720 940Q1880 912 2000 916";
+
+const SPRUCES: Fir[] = [
+  { x: 30, y: 990, height: 860 },
+  { x: 214, y: 960, height: 500 },
+  { x: 738, y: 950, height: 326 },
+  { x: 1278, y: 960, height: 330 },
+  { x: 1790, y: 966, height: 540 },
+  { x: 1975, y: 990, height: 900 },
+];
+
+const FERNS: Fern[] = [
+  { x: 370, y: 962, height: 90 },
+  { x: 600, y: 960, height: 74 },
+  { x: 826, y: 948, height: 72 },
+  { x: 922, y: 972, height: 58 },
+  { x: 1196, y: 962, height: 72 },
+  { x: 1420, y: 964, height: 84 },
+  { x: 1650, y: 962, height: 92 },
+];
+
+/** The dark foreground: old spruces over ferns. */
+export function drawUndergrowth(canvas: Canvas): void {
+  drawSpruces(canvas, SPRUCES, nearFir);
+  if (canvas.isGlance) return;
+  canvas.fill(
+    [createGrassyBank(canvas, CREST, 12), ...createFerns(canvas, FERNS)],
+    createVerticalGradient(880, 965, [nearFir.lit, floor.shade]),
+  );
+}

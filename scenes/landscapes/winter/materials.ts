@@ -1,0 +1,25 @@
+import { defineMaterials } from "@/scenes/materials";
+
+export const HORIZON_Y = 630;
+
+export const MATERIALS = defineMaterials({
+  auroraGreen: { color: "#4cf0b0", depth: 0, isEmissive: true },
+  auroraViolet: { color: "#7a78f0", depth: 0, isEmissive: true },
+  farSnow: { color: "#ffffff", depth: 0.3 },
+  farRock: { color: "#6c84b4", depth: 0.4 },
+  farWoods: { color: "#4c7498", depth: 0.5 },
+  woods: { color: "#2c586c", depth: 0.3 },
+  snow: { color: "#ffffff", depth: 0.05 },
+  ice: { color: "#7cc8e4", depth: 0.05 },
+  plaster: { color: "#f6dfbc", depth: 0.06 },
+  slate: { color: "#3c5468", depth: 0.08 },
+  timber: { color: "#94603f", depth: 0.06 },
+  darkTimber: { color: "#43323a", depth: 0.04 },
+  redPaint: { color: "#cc4438", depth: 0.04 },
+  ochrePaint: { color: "#e6a648", depth: 0.04 },
+  spruce: { color: "#3a7468", depth: 0.08 },
+  fur: { color: "#ea7a30", depth: 0.01 },
+  nearSpruce: { color: "#1f4448", depth: 0 },
+  nearSnow: { color: "#d2e0f6", depth: 0 },
+  shadedSnow: { color: "#6f88b8", depth: 0 },
+});
