@@ -51,8 +51,10 @@ export interface LightNumbers {
   darkness: number;
   lampOpacity: number;
   lifeOpacity: number;
-  /** Opacity of the gradients that keep white text legible. */
+  /** Opacity of the dark gradient that keeps white text legible over land. */
   scrimOpacity: number;
+  /** Opacity of the sky gradient that keeps white text legible over rain and snow. */
+  precipitationScrimOpacity: number;
 }
 
 export type SceneNumbers = PositionNumbers & WeatherNumbers & LightNumbers;

@@ -40,6 +40,8 @@ export interface MaterialDefinition {
   depth: number;
   /** Keeps `color` in every light, as an aurora or a neon sign does. */
   isEmissive?: boolean;
+  /** Whitens while snow falls, as turf and roofs do. */
+  collectsSnow?: boolean;
 }
 
 /** `left` and `right` equal `lit` on the sun's side and `shade` on the other. */

@@ -4,6 +4,7 @@ import type { Palette } from "./drawing";
 import {
   formatHex,
   mixOklab,
+  mixRgb,
   multiplyRgb,
   parseHex,
   toOklab,
@@ -11,40 +12,16 @@ import {
   type Oklab,
 } from "./light/color";
 import { getAtmosphere } from "./light/atmospheres";
-import type { LightColors } from "./light/keyLights";
 import { getLightColors, getLighting, type Lighting } from "./light/lighting";
-import {
-  FACES,
-  SHARED_SLOT_NAMES,
-  type Face,
-  type Material,
-  type SharedSlotName,
-} from "./materials";
+import { getSharedColors } from "./light/sharedColors";
+import { FACES, SHARED_SLOT_NAMES, type Face, type Material } from "./materials";
 import { getLandscape } from "./registry";
 
-const MOON = toOklab(parseHex("#f8f4e3"));
-const STAR = toOklab(parseHex("#eef3ff"));
-const LAMP = toOklab(parseHex("#ffc966"));
-const LAMP_CORE = toOklab(parseHex("#fff3c9"));
+const SNOW = parseHex("#fbfdff");
+const SNOW_COVER = 0.85;
 
 function formatOklab(color: Oklab): string {
   return formatHex(toRgb(color));
-}
-
-function getSharedColors(light: LightColors<Oklab>): Record<SharedSlotName, Oklab> {
-  return {
-    ...light,
-    skyUpperMiddle: mixOklab(light.skyUpper, light.skyMiddle, 0.3),
-    waterMiddle: mixOklab(light.waterFar, mixOklab(light.water, light.skyUpper, 0.2), 0.62),
-    glitter: mixOklab(light.sun, light.glow, 0.45),
-    shadow: { l: light.shade.l * 0.34, a: light.shade.a * 0.6, b: light.shade.b * 0.6 },
-    foam: mixOklab(mixOklab(light.lit, light.skyLower, 0.15), STAR, 0.14),
-    precipitation: mixOklab(light.lit, STAR, 0.5),
-    moon: MOON,
-    star: STAR,
-    lamp: LAMP,
-    lampCore: LAMP_CORE,
-  };
 }
 
 export function buildPalette(sceneId: SceneId, lighting: Lighting): Palette {
@@ -56,11 +33,14 @@ export function buildPalette(sceneId: SceneId, lighting: Lighting): Palette {
     shade: toRgb(light.shade),
   };
 
-  function getFaceColors({ color, depth, isEmissive }: Material): Record<Face, string> {
+  function getFaceColors(material: Material): Record<Face, string> {
+    const { color, depth, isEmissive, collectsSnow } = material;
+    const snowCover = collectsSnow && lighting.atmosphereId === "snow" ? SNOW_COVER : 0;
+    const base = mixRgb(parseHex(color), SNOW, snowCover);
     const hazeFraction = 1 - (1 - depth) ** hazeFactor;
     const applyTint = (tint: keyof typeof tints) => {
       if (isEmissive) return color;
-      const tinted = toOklab(multiplyRgb(parseHex(color), tints[tint]));
+      const tinted = toOklab(multiplyRgb(base, tints[tint]));
       return formatOklab(mixOklab(tinted, light.haze, hazeFraction));
     };
     const lit = applyTint("lit");

@@ -3,11 +3,12 @@ import { recordLayers } from "./canvas";
 import { getCrop } from "./crop";
 import type { Drawing, Frame } from "./drawing";
 import { getLandscape } from "./registry";
+import { drawCloudCeiling } from "./sky/cloudLayers";
 import { drawClouds } from "./sky/clouds";
 import { drawFog } from "./sky/fog";
 import { drawLightning } from "./sky/lightning";
 import { drawMoon, drawMoonGlow } from "./sky/moon";
-import { drawPrecipitationScrim, drawRain, drawSnow } from "./sky/precipitation";
+import { drawRain, drawSnow } from "./sky/precipitation";
 import { drawScrims } from "./sky/scrims";
 import { drawHeaderSky, drawSkyGradient } from "./sky/skyGradient";
 import { drawStars } from "./sky/stars";
@@ -34,8 +35,8 @@ export function buildSceneDrawing(sceneId: SceneId, frame: Frame): Drawing {
     drawFog(canvas);
     drawSnow(canvas);
     drawRain(canvas);
-    drawPrecipitationScrim(canvas);
     drawScrims(canvas);
+    drawCloudCeiling(canvas);
   });
   return { width: frame.width, height: frame.height, layers };
 }

@@ -12,6 +12,8 @@ import { useIsMotionAllowed } from "./useIsMotionAllowed";
 // Keeps Reanimated off the first paint.
 const AnimatedDrawing = lazy(() => import("./AnimatedDrawing"));
 
+const NO_SCRIMS = { scrimOpacity: 0, precipitationScrimOpacity: 0 };
+
 interface SceneProps {
   sceneId: SceneId;
   moment: Moment;
@@ -22,10 +24,12 @@ interface SceneProps {
   isAnimated: boolean;
   /** Where white text lies over the scene, in points. It changes the composition. */
   textRegion?: Rect;
+  /** Removes the scrims behind `textRegion` and keeps the composition. */
+  isTextHidden?: boolean;
 }
 
 export const Scene = memo(function Scene(props: SceneProps) {
-  const { sceneId, moment, latitude, width, height, isAnimated, textRegion } = props;
+  const { sceneId, moment, latitude, width, height, isAnimated, textRegion, isTextHidden } = props;
   const isMotionAllowed = useIsMotionAllowed();
   // A scene that has moved pauses in place, because the still picture would make its clouds jump.
   const [hasAnimated, setHasAnimated] = useState(isAnimated);
@@ -36,7 +40,7 @@ export const Scene = memo(function Scene(props: SceneProps) {
   const picture = {
     drawing: getSceneDrawing(sceneId, { width, height, detail: "full", textRegions }),
     palette: getScenePalette(sceneId, moment, latitude),
-    numbers: getSceneNumbers(moment, latitude),
+    numbers: { ...getSceneNumbers(moment, latitude), ...(isTextHidden && NO_SCRIMS) },
   };
   const stillView = <DrawingView {...picture} />;
   return (

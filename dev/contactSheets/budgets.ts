@@ -1,16 +1,23 @@
 import type { SceneId } from "@/almanac/sceneId";
 import { SOLAR_PHASES } from "@/almanac/sky/sun";
-import { CONDITION_CODES } from "@/almanac/weather/conditions";
 import type { Frame, Shape } from "@/scenes/drawing";
 import { getLayerState } from "@/scenes/layerState";
 import { getSceneNumbers } from "@/scenes/numbers";
 import { getSceneDrawing } from "@/scenes/sceneDrawing";
-import { createSampleMoment, SAMPLE_LATITUDE } from "./samples";
+import { createSampleMoment, SAMPLE_CONDITION_CODES, SAMPLE_LATITUDE } from "./samples";
 
 export interface DrawingCost {
   shapeCount: number;
   pathBytes: number;
 }
+
+export const BUDGETED_CROPS = [
+  "phone",
+  "phoneSideways",
+  "watch",
+  "mediumWidget",
+  "largeWidget",
+] as const;
 
 export function getBudget({ width, height, detail }: Frame): DrawingCost {
   if (detail === "glance") return { shapeCount: 100, pathBytes: 48_000 };
@@ -25,7 +32,7 @@ function countPathBytes(shapes: Shape[]): number {
 export function measureDrawingCost(sceneId: SceneId, frame: Frame): DrawingCost {
   const { layers } = getSceneDrawing(sceneId, frame);
   const visibleShapeLists = SOLAR_PHASES.flatMap((light) =>
-    CONDITION_CODES.map((conditionCode) => {
+    SAMPLE_CONDITION_CODES.map((conditionCode) => {
       const numbers = getSceneNumbers(
         createSampleMoment({ light, conditionCode }),
         SAMPLE_LATITUDE,

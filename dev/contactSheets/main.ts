@@ -7,7 +7,7 @@ import * as v from "valibot";
 import { SCENE_IDS } from "@/almanac/sceneId";
 import { SOLAR_PHASES } from "@/almanac/sky/sun";
 import { CONDITION_CODES } from "@/almanac/weather/conditions";
-import { getBudget, measureDrawingCost } from "./budgets";
+import { BUDGETED_CROPS, getBudget, measureDrawingCost } from "./budgets";
 import { SAMPLE_CROPS, SAMPLE_FRAMES, SAMPLE_LIGHTS, type Sample } from "./samples";
 import { formatSheetSvg } from "./sheet";
 
@@ -90,7 +90,7 @@ writeFileSync(outputPath, renderer.render().asPng());
 console.log(outputPath);
 
 for (const sceneId of options.landscape) {
-  const costs = (["phone", "phoneSideways", "watch", "mediumWidget"] as const).map((crop) => {
+  const costs = BUDGETED_CROPS.map((crop) => {
     const cost = measureDrawingCost(sceneId, SAMPLE_FRAMES[crop]);
     const budget = getBudget(SAMPLE_FRAMES[crop]);
     return `${crop} ${cost.shapeCount}/${budget.shapeCount} shapes ${Math.ceil(cost.pathBytes / 1000)}/${budget.pathBytes / 1000} KB`;

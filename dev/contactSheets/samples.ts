@@ -4,7 +4,8 @@ import type { SceneId } from "@/almanac/sceneId";
 import { getIllumination, getMoonPhaseName } from "@/almanac/sky/moon";
 import { getSolarPhase } from "@/almanac/sky/sun";
 import { CONDITION_CODES, getCondition } from "@/almanac/weather/conditions";
-import type { Frame, Rect } from "@/scenes/drawing";
+import { SCENE_FRAMES } from "@/glance/art";
+import type { Frame } from "@/scenes/drawing";
 import { getSceneNumbers } from "@/scenes/numbers";
 import { getScenePalette } from "@/scenes/palette";
 import { getSceneDrawing } from "@/scenes/sceneDrawing";
@@ -32,38 +33,29 @@ export const SAMPLE_SUNS = {
 export type SampleLight = keyof typeof SAMPLE_SUNS;
 export const SAMPLE_LIGHTS = Object.keys(SAMPLE_SUNS) as SampleLight[];
 
-/** Text regions are fractions of the frame. */
-function createFrame(
-  width: number,
-  height: number,
-  detail: Frame["detail"],
-  ...regions: Rect[]
-): Frame {
-  const textRegions = regions.map((region) => ({
-    x: region.x * width,
-    y: region.y * height,
-    width: region.width * width,
-    height: region.height * height,
-  }));
-  return { width, height, detail, textRegions };
+/** `textWidth` and `textHeight` are the fractions of the frame that text covers, from its top left. */
+function createFrame(width: number, height: number, textWidth = 0, textHeight = 0): Frame {
+  const region = { x: 0, y: 0, width: textWidth * width, height: textHeight * height };
+  return { width, height, detail: "full", textRegions: textWidth > 0 ? [region] : [] };
 }
 
-const HEADER = { x: 0, y: 0, width: 1, height: 0.42 };
-const SIDEBAR = { x: 0, y: 0, width: 0.45, height: 0.6 };
-const FOOTER = { x: 0, y: 0.86, width: 1, height: 0.14 };
+function toGlanceFrame(frame: Omit<Frame, "detail">): Frame {
+  return { ...frame, detail: "glance" };
+}
 
 export const SAMPLE_FRAMES = {
-  phone: createFrame(390, 780, "full", HEADER),
-  smallPhone: createFrame(320, 510, "full", { ...HEADER, height: 0.55 }),
-  wallpaper: createFrame(390, 844, "full"),
-  tablet: createFrame(820, 1120, "full", HEADER),
-  square: createFrame(400, 400, "full"),
-  phoneSideways: createFrame(844, 390, "full", SIDEBAR),
-  desktop: createFrame(1280, 740, "full", { ...HEADER, width: 0.35 }),
-  stage: createFrame(1500, 510, "full"),
-  watch: createFrame(198, 242, "glance", { ...HEADER, width: 0.65 }, FOOTER),
-  smallWidget: createFrame(158, 158, "glance", { ...HEADER, width: 0.6 }),
-  mediumWidget: createFrame(338, 158, "glance", { ...SIDEBAR, width: 0.35 }),
+  phone: createFrame(390, 780, 1, 0.42),
+  smallPhone: createFrame(320, 510, 1, 0.55),
+  wallpaper: createFrame(390, 844),
+  tablet: createFrame(820, 1120, 1, 0.42),
+  square: createFrame(400, 400),
+  phoneSideways: createFrame(844, 390, 0.45, 0.75),
+  desktop: createFrame(1280, 740, 0.35, 0.42),
+  stage: createFrame(1500, 510),
+  watch: toGlanceFrame(SCENE_FRAMES.watch),
+  smallWidget: toGlanceFrame(SCENE_FRAMES.small),
+  mediumWidget: toGlanceFrame(SCENE_FRAMES.medium),
+  largeWidget: toGlanceFrame(SCENE_FRAMES.large),
 };
 
 export type SampleCrop = keyof typeof SAMPLE_FRAMES;
@@ -121,8 +113,7 @@ export function createSampleMoment({
   };
 }
 
-export function getSamplePicture(sample: Sample) {
-  const moment = createSampleMoment(sample);
+export function getSamplePicture(sample: Sample, moment = createSampleMoment(sample)) {
   return {
     drawing: getSceneDrawing(sample.sceneId, SAMPLE_FRAMES[sample.crop]),
     palette: getScenePalette(sample.sceneId, moment, SAMPLE_LATITUDE),

@@ -3,7 +3,7 @@ import { STAGE_HEIGHT, STAGE_WIDTH } from "../landscape";
 import { closeLine, flattenLine, getLineY } from "./edges";
 import { createControl, parseOutline, type Outline, type Point } from "./outline";
 import { createRandom, scatterPositions } from "./random";
-import { snapOutline } from "./snap";
+import { getDetailScale, snapOutline } from "./snap";
 
 /** (x, y) is the center of the roots. */
 export interface Tuft extends Point {
@@ -42,7 +42,7 @@ export function createGrass(canvas: Canvas, tufts: Tuft[]): Outline[] {
 export function createGrassyBank(canvas: Canvas, crest: string, bladeHeight: number): Outline {
   const ground = flattenLine(parseOutline(crest));
   const random = createRandom(crest);
-  const bladeCount = Math.round(Math.min(canvas.scale, 0.8) * 560);
+  const bladeCount = Math.round(getDetailScale(canvas) * 560);
   const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, bladeCount).flatMap((x) => {
     const y = getLineY(ground, x);
     // The wave groups the blades into clumps.

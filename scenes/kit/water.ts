@@ -47,13 +47,13 @@ export function drawGlitter(canvas: Canvas, top: number, bottom: number): void {
   // Two interleaved sets sway in opposite directions, which reads as shimmer.
   const glintSets = (canvas.isGlance ? [1] : [1, -1]).map((direction) => ({
     motion: createSwayMotion({ x: 5 * direction, opacity: 0.55 }, 4200 + 700 * direction),
-    glints: scatterPositions(random, 0.03, 1, 28).map((nearness) => {
+    glints: scatterPositions(random, 0.03, 1, canvas.isGlance ? 20 : 28).map((nearness) => {
       const offset = random(-1, 1) * random(0.3, 1);
       return createLens(
         x + offset * lerp(14, 62, nearness),
         lerp(top, bottom, nearness ** 1.6),
         random(20, 52) * (1.1 - Math.abs(offset) * 0.8),
-        lerp(0.9, 2.6, nearness),
+        lerp(0.9, 2.6, nearness) * (canvas.isGlance ? 1.8 : 1),
       );
     }),
   }));

@@ -20,7 +20,9 @@ const COLOR_NAMES = Object.keys(KEY_LIGHTS.day) as (keyof LightColors<string>)[]
 const BLACK: Oklab = { l: 0, a: 0, b: 0 };
 
 /** Lightness of an obscured sky, relative to midday. */
-const BRIGHTNESS_BY_PHASE = { night: 0.43, dusk: 0.68, dawn: 0.8, golden: 0.94, day: 1 };
+const BRIGHTNESS_BY_PHASE = { night: 0.52, dusk: 0.68, dawn: 0.82, golden: 0.94, day: 1 };
+/** Scales the weather's weight, so that each phase keeps some of its hue under cloud. */
+const WEATHER_WEIGHT_BY_PHASE = { night: 0.62, dusk: 0.86, dawn: 0.9, golden: 0.95, day: 1 };
 
 export function getLighting({ sun, moon, weather }: Moment, latitude: number): Lighting {
   const { atmosphereId } = getWeatherLook(weather);
@@ -50,12 +52,17 @@ function getKeyBlend({ sunElevationDeg, isSunRising }: Lighting) {
 export function getLightColors(lighting: Lighting): LightColors<Oklab> {
   const { start, end, fraction } = getKeyBlend(lighting);
   const { light, weight } = getAtmosphere(lighting.atmosphereId);
-  const brightness = lerp(BRIGHTNESS_BY_PHASE[start], BRIGHTNESS_BY_PHASE[end], fraction);
+  const blendByPhase = (values: Record<SolarPhase, number>) =>
+    lerp(values[start], values[end], fraction);
   const entries = COLOR_NAMES.map((name) => {
     const readColor = (colors: LightColors<string>) => toOklab(parseHex(colors[name]));
     const clear = mixOklab(readColor(KEY_LIGHTS[start]), readColor(KEY_LIGHTS[end]), fraction);
-    const obscured = mixOklab(BLACK, readColor(WEATHER_LIGHTS[light]), brightness);
-    return [name, mixOklab(clear, obscured, weight)];
+    const obscured = mixOklab(
+      BLACK,
+      readColor(WEATHER_LIGHTS[light]),
+      blendByPhase(BRIGHTNESS_BY_PHASE),
+    );
+    return [name, mixOklab(clear, obscured, weight * blendByPhase(WEATHER_WEIGHT_BY_PHASE))];
   });
   return Object.fromEntries(entries) as LightColors<Oklab>;
 }

@@ -4,7 +4,7 @@ import type { LightColors } from "./keyLights";
 export const WEATHER_LIGHTS = {
   overcast: {
     skyTop: "#42546c",
-    skyUpper: "#586a80",
+    skyUpper: "#506279",
     skyMiddle: "#8797a8",
     skyLower: "#b0bcc5",
     skyHorizon: "#d5dbda",
@@ -20,8 +20,8 @@ export const WEATHER_LIGHTS = {
     scrim: "#182840",
   },
   rain: {
-    skyTop: "#2b3a4d",
-    skyUpper: "#44566b",
+    skyTop: "#293749",
+    skyUpper: "#3c4d62",
     skyMiddle: "#627587",
     skyLower: "#8395a1",
     skyHorizon: "#aebbbd",
@@ -54,8 +54,8 @@ export const WEATHER_LIGHTS = {
     scrim: "#131a2a",
   },
   snow: {
-    skyTop: "#44546f",
-    skyUpper: "#59698a",
+    skyTop: "#374664",
+    skyUpper: "#48587a",
     skyMiddle: "#8190ae",
     skyLower: "#a7b3cb",
     skyHorizon: "#d3d9e6",

@@ -1,23 +1,17 @@
 // Still clouds that span the view. `top` and `horizonY` bound the sky that is free of text.
 import { lerp } from "@/utils/math";
 import type { Canvas } from "../canvas";
-import type { Slot } from "../drawing";
 import { bindOpacity } from "../kit/bindings";
 import { closeLine } from "../kit/edges";
 import type { Point } from "../kit/outline";
 import { createFadeStops, createVerticalGradient } from "../kit/paint";
 import { createLens } from "../kit/primitives";
-import { createRandom, scatterPositions } from "../kit/random";
+import { createRandom, scatterPositions, type Random } from "../kit/random";
 import { STAGE_WIDTH } from "../landscape";
 import { SLOTS } from "../materials";
 import { createBillows } from "./cloudShapes";
 
-interface CloudBank {
-  crestY: number;
-  billowWidth: number;
-  slot: Slot;
-  opacity: number;
-}
+const OVERCAST_OPACITIES = [bindOpacity("cloudCover", 0.6, 0.95)];
 
 export function drawHorizonStreaks(canvas: Canvas, horizonY: number): void {
   const random = createRandom("streaks");
@@ -42,41 +36,60 @@ export function drawHorizonStreaks(canvas: Canvas, horizonY: number): void {
   );
 }
 
-/** Fades out below its crest. */
-function drawCloudBank(canvas: Canvas, { crestY, billowWidth, slot, opacity }: CloudBank): void {
+/** Returns an undulating line of points across the view, at alternately long and short intervals. */
+function createBankLine(canvas: Canvas, y: number, billowWidth: number, random: Random): Point[] {
   const { view } = canvas;
-  const random = createRandom(billowWidth);
   const phase = random(0, 2 * Math.PI);
   const step = billowWidth * (canvas.isGlance ? 1.6 : 1);
-  const crest: Point[] = [];
+  const line: Point[] = [];
   let x = view.x - step;
   while (x < view.x + view.width + 2 * step) {
     const swell = Math.sin(phase + x / (billowWidth * 0.9)) + random(-0.3, 0.3);
-    crest.push({ x, y: crestY + swell * billowWidth * 0.26 });
-    x += step * (crest.length % 2 === 0 ? random(0.8, 1.3) : random(0.3, 0.55));
+    line.push({ x, y: y + swell * billowWidth * 0.26 });
+    x += step * (line.length % 2 === 0 ? random(0.8, 1.3) : random(0.3, 0.55));
   }
+  return line;
+}
+
+/** Distant cloud tops that fade out downward. */
+function drawCloudBank(canvas: Canvas, crestY: number, billowWidth: number): void {
+  const random = createRandom(billowWidth);
+  const crest = createBillows(createBankLine(canvas, crestY, billowWidth, random), random, 0.24);
   const bottom = crestY + billowWidth * 1.5;
+  const stops = createFadeStops(SLOTS.cloudShade, [0.7, 0]);
   canvas.fill(
-    closeLine(createBillows(crest, random, 0.24), bottom),
-    createVerticalGradient(crestY - billowWidth * 0.4, bottom, createFadeStops(slot, [opacity, 0])),
+    closeLine(crest, bottom),
+    createVerticalGradient(crestY - billowWidth * 0.4, bottom, stops),
   );
 }
 
+/** Dark cloud bases that fade out upward. */
+function drawCloudBase(canvas: Canvas, baseY: number, billowWidth: number): void {
+  const random = createRandom(billowWidth);
+  const base = createBillows(
+    createBankLine(canvas, baseY, billowWidth, random).reverse(),
+    random,
+    0.2,
+  );
+  const top = baseY - billowWidth * 1.3;
+  const stops = createFadeStops(SLOTS.scrim, [0, 0.3]);
+  canvas.fill(closeLine(base, top), createVerticalGradient(top, baseY + billowWidth * 0.4, stops));
+}
+
 export function drawOvercast(canvas: Canvas, top: number, horizonY: number): void {
-  const banks = [
-    // The first three may lie behind text, so they are barely paler than the upper sky.
-    { crestY: top - 310, billowWidth: 124, slot: SLOTS.skyMiddle, opacity: 0.2 },
-    { crestY: top - 190, billowWidth: 108, slot: SLOTS.skyMiddle, opacity: 0.18 },
-    { crestY: top - 66, billowWidth: 92, slot: SLOTS.skyMiddle, opacity: 0.13 },
-    {
-      crestY: lerp(top, horizonY, 0.06) + 44,
-      billowWidth: 70,
-      slot: SLOTS.cloudShade,
-      opacity: 0.75,
-    },
-    { crestY: lerp(top, horizonY, 0.62), billowWidth: 52, slot: SLOTS.cloudShade, opacity: 0.6 },
-  ];
-  canvas.addLayer({ opacities: [bindOpacity("cloudCover", 0.55, 0.95)] }, () => {
-    for (const bank of banks.slice(canvas.isGlance ? 2 : 0)) drawCloudBank(canvas, bank);
+  canvas.addLayer({ opacities: OVERCAST_OPACITIES }, () => {
+    drawCloudBank(canvas, lerp(top, horizonY, 0.06) + 44, 70);
+    if (!canvas.isGlance) drawCloudBank(canvas, lerp(top, horizonY, 0.62), 52);
+  });
+}
+
+/** The overcast overhead. It only darkens, so it may lie behind text and above the scrims. */
+export function drawCloudCeiling(canvas: Canvas): void {
+  const { y } = canvas.skyBand;
+  canvas.addLayer({ opacities: OVERCAST_OPACITIES }, () => {
+    drawCloudBase(canvas, y - 200, 120);
+    if (canvas.isGlance) return;
+    drawCloudBase(canvas, y - 85, 86);
+    drawCloudBase(canvas, y - 350, 156);
   });
 }

@@ -81,5 +81,6 @@ export function drawClouds(canvas: Canvas): void {
   const { top, bottom } = getCloudBand(canvas);
   drawHorizonStreaks(canvas, bottom);
   drawOvercast(canvas, top, bottom);
-  for (const cloud of CUMULUS_CLOUDS) drawCumulus(canvas, cloud);
+  const clouds = canvas.isGlance ? CUMULUS_CLOUDS.slice(0, 4) : CUMULUS_CLOUDS;
+  for (const cloud of clouds) drawCumulus(canvas, cloud);
 }

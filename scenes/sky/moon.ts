@@ -57,6 +57,10 @@ export function drawMoon(canvas: Canvas): void {
       opacities: [...opacities, bindOpacity("moonIllumination", 0.1, 0.5)],
       rotationDeg: bindNumber("moonNorthAngleDeg"),
     },
-    () => canvas.fill(projectFeatures(MARIA, pivot, radius, 5), createSolid(SLOTS.haze, 0.24)),
+    () =>
+      canvas.fill(
+        projectFeatures(MARIA, pivot, radius, canvas.isGlance ? 4 : 5),
+        createSolid(SLOTS.haze, 0.24),
+      ),
   );
 }

@@ -6,7 +6,6 @@ import { parseOutlines, transformOutline } from "../kit/outline";
 import { createSolid } from "../kit/paint";
 import { createRandom, scatterPositions } from "../kit/random";
 import { SLOTS } from "../materials";
-import { drawHeaderSky } from "./skyGradient";
 
 interface ParticleField {
   /** Variants around (0, 0), in points. Whole numbers keep the path data short. */
@@ -37,7 +36,7 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
   const period = roundToPoint(height / TILES_PER_VIEW);
   // One more tile waits above the view, unless the field never moves.
   const tileCount = isGlance ? TILES_PER_VIEW : TILES_PER_VIEW + 1;
-  const count = Math.round(field.countPerTile * (isGlance ? 0.34 : width / PHONE_FIELD_WIDTH));
+  const count = Math.round(field.countPerTile * (isGlance ? 0.28 : width / PHONE_FIELD_WIDTH));
   const variants = parseOutlines(field.particles);
   const particleScale = (scale < SMALL_CROP_SCALE ? 0.5 : 1) / scale;
 
@@ -89,19 +88,9 @@ export function drawSnow(canvas: Canvas): void {
   });
   drawParticleField(canvas, {
     particles: "M0-2Q2-2 2 0 2 2 0 2-2 2-2 0-2-2 0-2",
-    countPerTile: 28,
+    countPerTile: 25,
     speed: 62,
     opacity: 0.95,
     intensity: bindOpacity("snowIntensity", 0.45, 0.8),
   });
-}
-
-/** Dims the rain and snow that pass behind a header. */
-export function drawPrecipitationScrim(canvas: Canvas): void {
-  canvas.addLayer({ opacities: [bindOpacity("rainIntensity", 0, 0.3)] }, () =>
-    drawHeaderSky(canvas, 0.55),
-  );
-  canvas.addLayer({ opacities: [bindOpacity("snowIntensity", 0, 0.3)] }, () =>
-    drawHeaderSky(canvas, 0.72),
-  );
 }

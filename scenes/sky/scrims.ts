@@ -1,15 +1,19 @@
+// The gradients that give white text 4.5:1 over every pixel of a text region.
 import { lerp } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import type { Rect, Slot } from "../drawing";
-import { bindNumber } from "../kit/bindings";
+import { bindConstant, bindNumber, bindOpacity } from "../kit/bindings";
 import { createHorizontalGradient, createVerticalGradient } from "../kit/paint";
 import { createRect } from "../kit/primitives";
 import { SLOTS } from "../materials";
+import { drawHeaderSky } from "./skyGradient";
 
 // Eased at both ends, where a linear ramp would show an edge.
 const FALLOFF = [1, 0.91, 0.7, 0.45, 0.24, 0.1, 0.025, 0];
+const SIDEBAR_FADE_WIDTH = 480;
 const FOOTER_FADE_HEIGHT = 100;
-const SIDEBAR_FADE_WIDTH = 560;
+/** Enough for white under the palest `shadow` color. */
+const FOOTER_OPACITY = 0.62;
 
 function createScrimStops(slot: Slot, fadeStart: number) {
   return FALLOFF.map((opacity, index) => ({
@@ -17,6 +21,21 @@ function createScrimStops(slot: Slot, fadeStart: number) {
     opacity,
     offset: lerp(fadeStart, 1, index / (FALLOFF.length - 1)),
   }));
+}
+
+/** A header lies over the dark upper sky, so only rain and snow need dimming. */
+function drawHeaderScrim(canvas: Canvas): void {
+  // Rain is translucent, so its scrim transmits a quarter more.
+  const rainOpacities = [
+    bindOpacity("rainIntensity", 0, 0.3),
+    bindNumber("precipitationScrimOpacity", -0.25, 1),
+  ];
+  const snowOpacities = [
+    bindOpacity("snowIntensity", 0, 0.3),
+    bindNumber("precipitationScrimOpacity"),
+  ];
+  canvas.addLayer({ opacities: rainOpacities }, () => drawHeaderSky(canvas));
+  canvas.addLayer({ opacities: snowOpacities }, () => drawHeaderSky(canvas));
 }
 
 function drawSidebarScrim(canvas: Canvas, region: Rect): void {
@@ -34,8 +53,7 @@ function drawFooterScrim(canvas: Canvas, region: Rect): void {
   const top = region.y - FOOTER_FADE_HEIGHT;
   const bottom = view.y + view.height;
   const stops = createScrimStops(SLOTS.shadow, (bottom - region.y) / (bottom - top));
-  // `shadow` is darker than `scrim`, so it needs less opacity by day. The base dims moon glitter.
-  canvas.addLayer({ opacities: [bindNumber("scrimOpacity", 0.4, 0.72)] }, () =>
+  canvas.addLayer({ opacities: [bindConstant(FOOTER_OPACITY)] }, () =>
     canvas.fill(
       createRect(view.x, top, view.width, bottom - top),
       createVerticalGradient(bottom, top, stops),
@@ -43,9 +61,9 @@ function drawFooterScrim(canvas: Canvas, region: Rect): void {
   );
 }
 
-/** Darkens the text regions that have land behind them. A header has only the dark upper sky. */
 export function drawScrims(canvas: Canvas): void {
-  const { sidebar, footer } = canvas.text;
+  const { header, sidebar, footer } = canvas.text;
+  if (header) drawHeaderScrim(canvas);
   if (sidebar) drawSidebarScrim(canvas, sidebar);
   if (footer) drawFooterScrim(canvas, footer);
 }

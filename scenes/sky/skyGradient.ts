@@ -34,13 +34,13 @@ export function drawSkyGradient(canvas: Canvas): void {
 }
 
 /** Repaints the sky behind a header. It has no visible edge, and dims whatever is drawn before it. */
-export function drawHeaderSky(canvas: Canvas, opacity = 1): void {
+export function drawHeaderSky(canvas: Canvas): void {
   if (!canvas.text.header) return;
   const { x, y, width } = canvas.view;
   const horizonY = getHorizonY(canvas);
   const stops = getSkyStops(canvas).map((stop) => ({
     ...stop,
-    opacity: stop.headerOpacity * opacity,
+    opacity: stop.headerOpacity,
   }));
   canvas.fill(createRect(x, y, width, horizonY - y), createVerticalGradient(y, horizonY, stops));
 }

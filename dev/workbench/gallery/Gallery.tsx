@@ -1,41 +1,19 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SCENE_IDS, SCENE_NAMES, type SceneId } from "@/almanac/sceneId";
-import { Scene } from "@/components/scene/Scene";
-import { DrawingView } from "@/components/scene/DrawingView";
 import { SPACING } from "@/components/theme";
 import {
-  createSampleMoment,
-  getSamplePicture,
   SAMPLE_CONDITION_CODES,
   SAMPLE_CROPS,
-  SAMPLE_FRAMES,
-  SAMPLE_LATITUDE,
   SAMPLE_LIGHTS,
-  type Sample,
   type SampleCrop,
   type SampleLight,
 } from "@/dev/contactSheets/samples";
 import { Choice } from "../Choice";
+import { SampleView } from "./SampleView";
 
 const TIDE_LEVELS = [0, 0.25, 0.5, 0.75, 1];
 const MOON_PHASES = [0, 0.1, 0.25, 0.36, 0.5, 0.64, 0.75, 0.9];
-
-function SampleView({ sample }: { sample: Sample }) {
-  const { width, height, detail, textRegions } = SAMPLE_FRAMES[sample.crop];
-  if (detail === "glance") return <DrawingView {...getSamplePicture(sample)} />;
-  return (
-    <Scene
-      sceneId={sample.sceneId}
-      moment={createSampleMoment(sample)}
-      latitude={SAMPLE_LATITUDE}
-      width={width}
-      height={height}
-      textRegion={textRegions?.[0]}
-      isAnimated
-    />
-  );
-}
 
 export default function Gallery() {
   const [sceneId, setSceneId] = useState<SceneId>("coastal");
@@ -44,11 +22,15 @@ export default function Gallery() {
   const [tideLevel, setTideLevel] = useState(0.25);
   const [moonPhase, setMoonPhase] = useState(0.36);
   const [crop, setCrop] = useState<SampleCrop>("phone");
+  const [timeLapse, setTimeLapse] = useState("Off");
 
   return (
     <View style={styles.gallery}>
       <ScrollView horizontal testID="gallery-picture" style={styles.picture}>
-        <SampleView sample={{ sceneId, light, conditionCode, tideLevel, moonPhase, crop }} />
+        <SampleView
+          sample={{ sceneId, light, conditionCode, tideLevel, moonPhase, crop }}
+          isTimeLapse={timeLapse === "On"}
+        />
       </ScrollView>
       <View style={styles.controls}>
         <Choice
@@ -76,6 +58,12 @@ export default function Gallery() {
           options={MOON_PHASES}
           value={moonPhase}
           onChange={setMoonPhase}
+        />
+        <Choice
+          label="Time-lapse"
+          options={["Off", "On"]}
+          value={timeLapse}
+          onChange={setTimeLapse}
         />
         <Choice label="Crop" options={SAMPLE_CROPS} value={crop} onChange={setCrop} />
       </View>

@@ -13,7 +13,7 @@ import {
 import { SLOTS, type Material } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { whitewash, redPaint, iron } = MATERIALS;
+const { whitewash, redPaint, roof, iron } = MATERIALS;
 
 const BASE = { x: 962, y: 633 };
 const LAMP = { x: BASE.x, y: BASE.y - 143 };
@@ -47,7 +47,7 @@ export function drawLighthouse(canvas: Canvas): void {
 export function drawKeepersHouse(canvas: Canvas): void {
   drawHouses(canvas, [{ x: 1030, y: 632, width: 66 }], {
     walls: whitewash,
-    roof: redPaint,
+    roof,
     glass: iron,
   });
 }

@@ -1,0 +1,25 @@
+import type { SharedSlotName } from "../materials";
+import { mixOklab, parseHex, toOklab, type Oklab } from "./color";
+import type { LightColors } from "./keyLights";
+
+const MOON = toOklab(parseHex("#f8f4e3"));
+const STAR = toOklab(parseHex("#eef3ff"));
+const LAMP = toOklab(parseHex("#ffc966"));
+const LAMP_CORE = toOklab(parseHex("#fff3c9"));
+
+/** Adds the colors that derive from `light`, and those that no light changes. */
+export function getSharedColors(light: LightColors<Oklab>): Record<SharedSlotName, Oklab> {
+  return {
+    ...light,
+    skyUpperMiddle: mixOklab(light.skyUpper, light.skyMiddle, 0.3),
+    waterMiddle: mixOklab(light.waterFar, mixOklab(light.water, light.skyUpper, 0.2), 0.62),
+    glitter: mixOklab(light.sun, light.glow, 0.45),
+    shadow: { l: light.shade.l * 0.34, a: light.shade.a * 0.6, b: light.shade.b * 0.6 },
+    foam: mixOklab(mixOklab(light.lit, light.skyLower, 0.15), STAR, 0.14),
+    precipitation: mixOklab(light.lit, STAR, 0.35),
+    moon: MOON,
+    star: STAR,
+    lamp: LAMP,
+    lampCore: LAMP_CORE,
+  };
+}
