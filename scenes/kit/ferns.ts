@@ -2,14 +2,16 @@ import { toRadians } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import { joinLines } from "./edges";
 import type { Outline, Point } from "./outline";
-import { createRandom, scatterPositions } from "./random";
+import { createRandom } from "./random";
+import { snapOutline } from "./snap";
 
 /** (x, y) is the crown from which the fronds grow. */
 export interface Fern extends Point {
   height: number;
 }
 
-const LEAFLET_COUNT = 9;
+const FROND_LEANS_DEG = [-44, -17, 15, 42];
+const LEAFLET_COUNT = 13;
 
 /** `leanDeg` is clockwise from up at the root. The frond arches further toward its tip. */
 function createFrond(root: Point, length: number, leanDeg: number): Outline {
@@ -18,9 +20,9 @@ function createFrond(root: Point, length: number, leanDeg: number): Outline {
   let { x, y } = root;
   for (let index = 1; index <= LEAFLET_COUNT; index++) {
     const fraction = index / LEAFLET_COUNT;
-    const angle = toRadians(leanDeg * (1 + 1.7 * fraction * fraction));
+    const angle = toRadians(leanDeg * (0.8 + 2.3 * fraction * fraction));
     const step = (length / LEAFLET_COUNT) * (1.35 - 0.7 * fraction);
-    const reach = length * 0.15 * Math.sin(Math.PI * (0.2 + 0.74 * fraction));
+    const reach = length * 0.115 * Math.sin(Math.PI * (0.2 + 0.74 * fraction));
     const createPoint = (across: number, along: number) => ({
       x: x + Math.cos(angle) * across + Math.sin(angle) * along,
       y: y + Math.sin(angle) * across - Math.cos(angle) * along,
@@ -39,8 +41,11 @@ export function createFerns(canvas: Canvas, ferns: Fern[]): Outline[] {
     .filter((fern) => canvas.isInView(fern.x, fern.height))
     .flatMap(({ x, y, height }) => {
       const random = createRandom(x);
-      return scatterPositions(random, -52, 52, 4).map((leanDeg) =>
-        createFrond({ x, y }, height * random(0.8, 1.1), leanDeg),
+      return FROND_LEANS_DEG.map((leanDeg) =>
+        snapOutline(
+          canvas,
+          createFrond({ x, y }, height * random(0.8, 1.1), leanDeg + random(-6, 6)),
+        ),
       );
     });
 }

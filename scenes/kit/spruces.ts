@@ -1,14 +1,15 @@
 // Near conifers, drawn bough by bough. `drawFirs` is cheaper for the middle distance.
 import { clamp } from "@/utils/math";
 import type { Canvas } from "../canvas";
+import type { Slot } from "../drawing";
 import type { Material } from "../materials";
 import { createControl, type Outline, type Point } from "./outline";
 import { createRandom } from "./random";
-import { snapOutline } from "./snap";
+import { getDetailScale, snapOutline } from "./snap";
 import type { Fir } from "./trees";
 
 /** (x, y) is where the bough's upper edge meets the trunk. */
-interface Bough extends Point {
+export interface Bough extends Point {
   /** Horizontal offset of the tip; negative on the left. */
   reach: number;
   /** Vertical offset of the tip. */
@@ -16,12 +17,10 @@ interface Bough extends Point {
   thickness: number;
 }
 
-// Larger frames enlarge the trees without adding boughs.
-const MAX_DETAIL_SCALE = 0.75;
 // In points.
 const MIN_HIGHLIGHT_LENGTH = 8;
 
-function createBoughs({ x, y, height }: Fir, tierCount: number, droopFactor: number): Bough[] {
+function createBoughs({ x, y, height }: Fir, tierCount: number): Bough[] {
   const random = createRandom(x);
   const maxReach = height * random(0.2, 0.25);
   return [-1, 1].flatMap((direction) =>
@@ -33,7 +32,7 @@ function createBoughs({ x, y, height }: Fir, tierCount: number, droopFactor: num
         x,
         y: y - height * (0.96 - 0.77 * fraction),
         reach: direction * length,
-        droop: length * droopFactor * random(0.8, 1.2) + thickness * 0.35,
+        droop: length * random(0.34, 0.5) + thickness * 0.35,
         thickness,
       };
     }),
@@ -41,7 +40,7 @@ function createBoughs({ x, y, height }: Fir, tierCount: number, droopFactor: num
 }
 
 /** `along` is 0 at the trunk and 1 at the tip. `below` is a fraction of the thickness. */
-function getBoughPoint(bough: Bough, along: number, below: number): Point {
+export function getBoughPoint(bough: Bough, along: number, below: number): Point {
   return {
     x: bough.x + bough.reach * along,
     y: bough.y + bough.droop * along * (2 - along) + bough.thickness * below,
@@ -68,25 +67,6 @@ function createFringe(bough: Bough, depth: number, scale: number): Outline {
   ];
 }
 
-/** A pillow of snow with two lobes on its lower edge. */
-function createSnowLoad(bough: Bough): Outline {
-  const random = createRandom(bough.y);
-  const notch = random(0.4, 0.6);
-  const createCurve = (along: number, below: number) => ({
-    ...getBoughPoint(bough, along, below),
-    isControl: true,
-  });
-  return [
-    getBoughPoint(bough, random(-0.04, 0.1), -0.05),
-    getBoughPoint(bough, 0.55, -0.26),
-    createCurve(0.98, -0.24),
-    getBoughPoint(bough, 1, 0.04),
-    createCurve(0.8, random(0.3, 0.45)),
-    getBoughPoint(bough, notch, 0.22),
-    createCurve(notch * 0.3, random(0.8, 1.15)),
-  ];
-}
-
 function createTrunk({ x, y, height }: Fir): Outline {
   return [
     { x: x - height * 0.02, y },
@@ -97,37 +77,39 @@ function createTrunk({ x, y, height }: Fir): Outline {
   ];
 }
 
-/**
- * Draws one depth band as three shapes: the silhouettes, then the boughs' tops on each side.
- * With `snow`, the boughs are fewer and sag under it.
- */
-export function drawSpruces(
+/** Draws one shape and returns its boughs. `density` scales their number. */
+export function drawSpruceSilhouettes(
   canvas: Canvas,
   spruces: Fir[],
-  needles: Material,
-  snow?: Material,
-): void {
-  const scale = Math.min(canvas.scale, MAX_DETAIL_SCALE);
+  slot: Slot,
+  density = 1,
+): Bough[] {
+  const scale = getDetailScale(canvas);
   const trees = spruces.filter((tree) => canvas.isInView(tree.x, tree.height / 4));
-  const boughs = trees.flatMap((tree) => {
-    const tierCount = Math.sqrt(tree.height * scale) * (snow ? 0.72 : 1.1);
-    return createBoughs(tree, clamp(Math.round(tierCount), 4, 28), snow ? 0.56 : 0.42);
-  });
+  const boughs = trees.flatMap((tree) =>
+    createBoughs(tree, clamp(Math.round(Math.sqrt(tree.height * scale) * 1.1 * density), 4, 28)),
+  );
   const silhouettes = [
     ...trees.map(createTrunk),
     ...boughs.map((bough) => [...createFringe(bough, 1, scale), getBoughPoint(bough, 0, 1.25)]),
   ];
   canvas.fill(
     silhouettes.map((outline) => snapOutline(canvas, outline)),
-    needles.shade,
+    slot,
   );
+  return boughs;
+}
 
+/** Draws one depth band as up to three shapes: the silhouettes, then the boughs' tops on each side. */
+export function drawSpruces(canvas: Canvas, spruces: Fir[], needles: Material): void {
+  const boughs = drawSpruceSilhouettes(canvas, spruces, needles.shade);
+  if (canvas.isGlance) return;
+
+  const scale = getDetailScale(canvas);
   const createTops = (direction: number) =>
     boughs
-      .filter((bough) => bough.reach * direction * scale > (snow ? 0 : MIN_HIGHLIGHT_LENGTH))
-      .map((bough) =>
-        snapOutline(canvas, snow ? createSnowLoad(bough) : createFringe(bough, 0.55, scale * 0.7)),
-      );
-  canvas.fill(createTops(-1), (snow ?? needles).left);
-  canvas.fill(createTops(1), (snow ?? needles).right);
+      .filter((bough) => bough.reach * direction * scale > MIN_HIGHLIGHT_LENGTH)
+      .map((bough) => snapOutline(canvas, createFringe(bough, 0.55, scale * 0.7)));
+  canvas.fill(createTops(-1), needles.left);
+  canvas.fill(createTops(1), needles.right);
 }

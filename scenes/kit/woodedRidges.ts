@@ -5,7 +5,7 @@ import { closeLine, flattenLine, getLineY } from "./edges";
 import { getBox, parseOutline, type Point } from "./outline";
 import { createVerticalGradient } from "./paint";
 import { createRandom } from "./random";
-import { snapOutline } from "./snap";
+import { getDetailScale, snapOutline } from "./snap";
 
 export interface WoodedRidge {
   /** The ground from left to right, as a path. */
@@ -24,7 +24,7 @@ const MIN_TREE_SPACING = 4;
 /** Returns the upper edge of one treetop, from its left base to just before its right base. */
 function createTreetop({ x, y }: Point, width: number, height: number, scale: number): Point[] {
   const random = createRandom(x);
-  const tierCount = clamp(Math.floor((height * Math.min(scale, 0.8) - 5) / 7), 0, 5);
+  const tierCount = clamp(Math.floor((height * scale - 5) / 7), 0, 5);
   const createSide = (direction: number) =>
     Array.from({ length: tierCount }, (_, tier) => {
       const fraction = (tier + random(0.8, 1.3)) / (tierCount + 0.9);
@@ -46,7 +46,8 @@ function createTreetop({ x, y }: Point, width: number, height: number, scale: nu
 function createCanopy(canvas: Canvas, ground: Point[], treeHeight: number): Point[] {
   const { left, right, top } = getBox(ground);
   const random = createRandom(left + top);
-  const spacing = Math.max(treeHeight * 0.5, MIN_TREE_SPACING / canvas.scale);
+  const scale = getDetailScale(canvas);
+  const spacing = Math.max(treeHeight * 0.5, MIN_TREE_SPACING / scale);
   const canopy: Point[] = [];
   for (let x = left; x < right - spacing;) {
     // Two slow waves group the trees into taller and shorter stands.
@@ -58,7 +59,7 @@ function createCanopy(canvas: Canvas, ground: Point[], treeHeight: number): Poin
       y: getLineY(ground, x) - treeHeight * random(0, 0.3) * standSize,
     };
     if (canvas.isInView(x, spacing * 3)) {
-      canopy.push(...createTreetop(base, width, treeHeight * size, canvas.scale));
+      canopy.push(...createTreetop(base, width, treeHeight * size, scale));
     }
     x += width;
   }

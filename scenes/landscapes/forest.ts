@@ -2,12 +2,13 @@
 import type { Landscape } from "../landscape";
 import { drawCampfire, drawTent } from "./forest/camp";
 import { drawClearing, drawForestEdge } from "./forest/clearing";
-import { drawCliff } from "./forest/cliff";
+import { drawLowerCliff, drawUpperCliff } from "./forest/cliff";
 import { drawDeer, drawSongbirds } from "./forest/life";
 import { HORIZON_Y, MATERIALS } from "./forest/materials";
 import { drawMistyRidges, drawSunbeams, drawWoodedSlopes } from "./forest/ridges";
+import { drawStream } from "./forest/stream";
 import { drawUndergrowth } from "./forest/undergrowth";
-import { drawStream, drawWaterfall } from "./forest/water";
+import { drawLowerFall, drawUpperFall } from "./forest/waterfall";
 
 export const forest: Landscape = {
   materials: MATERIALS,
@@ -16,11 +17,13 @@ export const forest: Landscape = {
   draw(canvas) {
     drawMistyRidges(canvas);
     drawSunbeams(canvas);
-    drawCliff(canvas);
+    drawUpperCliff(canvas);
+    drawUpperFall(canvas);
     drawWoodedSlopes(canvas);
+    drawLowerCliff(canvas);
     drawClearing(canvas);
     drawStream(canvas);
-    drawWaterfall(canvas);
+    drawLowerFall(canvas);
     drawForestEdge(canvas);
     drawTent(canvas);
     drawCampfire(canvas);

@@ -4,10 +4,12 @@ import { drawAurora } from "./winter/aurora";
 import { drawLowerChalets, drawUpperChalets } from "./winter/chalets";
 import { drawChurch } from "./winter/church";
 import { drawFells } from "./winter/fells";
+import { drawLane } from "./winter/lane";
 import { drawFox, drawSkater } from "./winter/life";
 import { HORIZON_Y, MATERIALS } from "./winter/materials";
+import { drawNearDrifts } from "./winter/nearDrifts";
 import { drawPond } from "./winter/pond";
-import { drawChurchHill, drawLane, drawNearDrifts, drawSnowfield } from "./winter/snowfields";
+import { drawChurchHill, drawSnowfield } from "./winter/snowfields";
 
 export const winter: Landscape = {
   materials: MATERIALS,

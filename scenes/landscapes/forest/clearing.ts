@@ -1,6 +1,6 @@
 import type { Canvas } from "@/scenes/canvas";
 import { closeLine } from "@/scenes/kit/edges";
-import { createGrass } from "@/scenes/kit/grass";
+import { createGrassyBank } from "@/scenes/kit/grass";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
 import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { createDiamond, createLens } from "@/scenes/kit/primitives";
@@ -13,22 +13,25 @@ const { meadow, grass, fir, ivory } = MATERIALS;
 
 const FAR_EDGE =
   "M0 812Q200 806 420 828Q640 816 800 820Q920 808 1040 816Q1200 806 1400 822Q1700 830 2000 806";
-const KNOLLS = `M0 850Q240 836 440 880Q620 866 740 852Q860 838 980 872L1000 1000 0 1000
-  M1040 886Q1160 852 1300 868Q1500 900 1700 862Q1860 846 2000 856L2000 1000 1040 1000`;
+const KNOLLS =
+  "M0 850Q240 836 440 868Q620 866 740 850Q860 838 1010 868Q1160 848 1300 864Q1500 884 1700 862Q1860 846 2000 856";
+const TREE_SHADOWS = `M640 880Q740 872 812 884L780 888Q850 890 900 900L840 903Q900 908 950 920Q800 930 640 930
+  M1380 880Q1290 874 1214 890L1250 893Q1180 898 1140 910L1190 912Q1150 918 1130 930L1380 930
+  M100 872Q260 866 380 884L320 888Q420 892 480 908L100 930 M1900 872Q1740 870 1600 888L1660 892Q1560 896 1510 910L1900 930`;
 
 const EDGE_FIRS: Fir[] = [
-  { x: 330, y: 842, height: 150 },
-  { x: 376, y: 846, height: 96 },
-  { x: 620, y: 836, height: 124 },
-  { x: 656, y: 838, height: 78 },
-  { x: 872, y: 826, height: 74 },
-  { x: 906, y: 828, height: 116 },
-  { x: 1154, y: 826, height: 92 },
-  { x: 1194, y: 832, height: 148 },
-  { x: 1370, y: 842, height: 160 },
-  { x: 1416, y: 842, height: 100 },
-  { x: 1610, y: 846, height: 110 },
-  { x: 1660, y: 848, height: 170 },
+  { x: 330, y: 850, height: 170 },
+  { x: 376, y: 852, height: 104 },
+  { x: 620, y: 842, height: 124 },
+  { x: 656, y: 844, height: 78 },
+  { x: 872, y: 830, height: 74 },
+  { x: 906, y: 832, height: 120 },
+  { x: 1150, y: 830, height: 84 },
+  { x: 1192, y: 836, height: 132 },
+  { x: 1380, y: 846, height: 160 },
+  { x: 1424, y: 846, height: 90 },
+  { x: 1620, y: 850, height: 110 },
+  { x: 1664, y: 854, height: 190 },
 ];
 
 const FLOWER_PATCHES = [
@@ -44,24 +47,12 @@ const FLOWER_PATCHES = [
 
 function drawWildflowers(canvas: Canvas): void {
   const random = createRandom("wildflowers");
-  const scatterPoints = (count: number) =>
-    FLOWER_PATCHES.flatMap((patch) =>
-      scatterPositions(random, patch.x - 28, patch.x + 28, count).map((x) => ({
-        x,
-        y: patch.y + random(-8, 8),
-      })),
-    );
-  const tufts = scatterPoints(2).map(({ x, y }) => ({
-    x,
-    y: y + 6,
-    height: random(11, 17),
-    bladeCount: 4,
-  }));
-  canvas.fill(createGrass(canvas, tufts), grass.mid);
-  canvas.fill(
-    scatterPoints(8).map(({ x, y }) => createDiamond(x, y, random(1.2, 2))),
-    ivory.lit,
+  const blossoms = FLOWER_PATCHES.flatMap((patch) =>
+    scatterPositions(random, patch.x - 28, patch.x + 28, 7).map((x) =>
+      createDiamond(x, patch.y + random(-7, 7), random(1, 1.7)),
+    ),
   );
+  canvas.fill(blossoms, createSolid(ivory.lit, 0.8));
 }
 
 export function drawClearing(canvas: Canvas): void {
@@ -70,9 +61,10 @@ export function drawClearing(canvas: Canvas): void {
     createVerticalGradient(808, 890, [grass.mid, meadow.mid, grass.lit]),
   );
   canvas.fill(
-    parseOutlines(KNOLLS),
+    createGrassyBank(canvas, KNOLLS, 3.5),
     createVerticalGradient(848, 965, [meadow.lit, grass.lit, grass.shade]),
   );
+  canvas.fill(parseOutlines(TREE_SHADOWS), createSolid(fir.shade, 0.26));
   if (!canvas.isGlance) drawWildflowers(canvas);
 }
 

@@ -1,62 +1,128 @@
 import type { Canvas } from "@/scenes/canvas";
-import { roughenLine } from "@/scenes/kit/edges";
-import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
+import {
+  createControl,
+  parseOutline,
+  parseOutlines,
+  type Outline,
+  type Point,
+} from "@/scenes/kit/outline";
 import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
-import { createRandom } from "@/scenes/kit/random";
+import { createRandom, scatterPositions } from "@/scenes/kit/random";
+import { snapOutline } from "@/scenes/kit/snap";
 import { drawFirs, type Fir } from "@/scenes/kit/trees";
+import type { Material } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
 const { cliff, wetRock, moss, nearWoods, woods } = MATERIALS;
 
-const CLIFF = `M900 820 908 752 916 744 918 716 936 704 938 668 944 658 958 652 957 622 964 612 966 596 990 588 1016 591
-  1022 603 1052 603 1058 588 1092 580 1116 590 1120 612 1128 620 1129 648 1150 656 1158 690 1170 704 1190 820`;
+/** (x, y) is the middle of the ledge. */
+interface Ledge extends Point {
+  width: number;
+  /** Descent per unit toward the right. */
+  slope: number;
+}
 
-const LEFT_FACES = `M966 596 984 598 981 622 975 630 976 654 958 652 957 622 964 612
-  M944 658 962 662 960 690 953 698 954 716 936 704 938 668 M918 716 940 720 936 756 929 766 928 820 900 820 908 752 916 744
-  M974 668 986 664 983 700 976 712 973 760 960 790 964 716 972 702 M994 600 1004 600 1001 630 992 652
-  M1058 588 1078 590 1076 620 1083 632 1082 672 1072 660 1070 634 1061 620
-  M1084 684 1104 684 1102 716 1110 730 1112 800 1098 770 1095 730 1086 716
-  M1098 598 1106 598 1106 640 1101 662 1097 632 M1124 660 1135 660 1134 700 1128 730 1123 692`;
+interface RockWall {
+  silhouette: string;
+  leftFaces: string;
+  rightFaces: string;
+  /** The hollow behind the water, and the shadows under overhangs. */
+  recesses: string;
+  ledges: Ledge[];
+  rock: Material;
+}
 
-const RIGHT_FACES = `M984 598 994 600 992 652 986 664 976 654 975 630 981 622
-  M962 662 974 668 972 702 964 716 960 790 946 800 947 744 954 716 953 698 960 690
-  M1004 600 1016 591 1022 603 1010 700 980 790 986 716 995 698 996 660 1004 640
-  M1088 596 1098 598 1097 632 1101 662 1096 676 1090 670 1091 630 1087 620
-  M1110 596 1116 590 1120 612 1128 620 1129 648 1124 660 1123 692 1128 730 1122 790 1116 720 1111 690 1114 644
-  M1142 660 1150 656 1158 690 1170 704 1190 820 1150 820 1146 700`;
+const UPPER_WALL: RockWall = {
+  silhouette: `M924 800 930 718 942 702 940 670 954 658 951 632 942 620 946 602 984 593 1036 587 1042 597 1068 597 1074 583
+    1112 582 1132 596 1138 630 1160 648 1196 658 1210 684 1246 698 1270 800`,
+  leftFaces: `M946 602 980 596 975 622 983 636 977 662 954 658 951 632 942 620
+    M940 670 970 672 964 702 969 716 958 800 924 800 930 718 942 702
+    M998 594 1022 590 1018 626 1009 640 1011 674 993 668 999 634 M986 682 1008 686 1002 760 980 770 988 716
+    M1074 583 1100 584 1095 612 1103 624 1101 660 1088 652 1085 620 1077 606
+    M1096 676 1124 670 1119 700 1127 712 1124 780 1106 770 1104 708 M1114 604 1122 602 1123 640 1115 658
+    M1146 652 1170 656 1163 690 1168 760 1146 760 1151 694 M1196 688 1216 690 1208 760 1192 760`,
+  rightFaces: `M980 596 992 594 990 630 993 668 984 678 977 662 983 636 975 622 M970 672 982 680 978 716 972 790 958 800 969 716 964 702
+    M1022 590 1036 587 1042 597 1030 760 1002 760 1008 686 1016 676 1015 642 1023 628
+    M1106 600 1114 604 1115 658 1106 668 1108 626 M1122 590 1132 596 1138 630 1146 652 1151 694 1146 760 1134 760 1135 706 1128 672 1123 640
+    M1182 656 1196 658 1210 684 1196 688 1192 760 1178 760 1184 700 M1228 692 1246 698 1270 800 1230 800`,
+  recesses: `M1042 597 1068 597 1077 606 1085 620 1088 652 1096 676 1104 708 1106 770 1014 770 1018 700 1027 680 1026 644 1035 626
+    M942 620 975 622 983 636 968 628 951 632 M1095 612 1122 618 1103 624 M1119 700 1151 694 1127 712 M999 634 1023 628 1009 640`,
+  ledges: [
+    { x: 990, y: 594, width: 96, slope: -0.14 },
+    { x: 1102, y: 585, width: 64, slope: 0.14 },
+    { x: 966, y: 667, width: 58, slope: 0.1 },
+    { x: 1110, y: 671, width: 32, slope: -0.15 },
+    { x: 1172, y: 652, width: 62, slope: 0.26 },
+  ],
+  rock: cliff,
+};
 
-const GORGE = `M1022 603 1052 603 1061 620 1070 634 1072 660 1082 672 1086 716 1095 730 1098 770 1116 820 956 820 978 786
-  984 748 996 728 1000 684 1008 670 1009 634 1017 622`;
+const LOWER_WALL: RockWall = {
+  silhouette:
+    "M928 824 936 790 952 778 956 748 968 732 996 726 1002 735 1052 734 1058 727 1066 735 1076 735 1082 724 1112 730 1124 756 1142 768 1156 824",
+  leftFaces: `M968 732 984 730 978 760 968 772 966 796 952 778 956 748 M936 790 956 796 950 824 928 824
+    M1058 727 1063 760 1058 790 1066 824 1050 824 M1082 724 1100 728 1096 758 1104 774 1100 824 1084 824 1086 770 M1116 770 1130 768 1124 824 1112 824`,
+  rightFaces:
+    "M984 730 996 726 1002 735 996 824 966 824 974 790 978 760 M1112 730 1124 756 1116 770 1112 824 1106 824 1110 772 1105 754 M1142 768 1156 824 1136 824",
+  recesses:
+    "M1002 735 1052 734 1058 824 978 824 988 780 M1066 735 1076 735 1086 770 1084 824 1068 824",
+  ledges: [
+    { x: 978, y: 731, width: 44, slope: -0.25 },
+    { x: 1098, y: 728, width: 40, slope: 0.22 },
+    { x: 948, y: 788, width: 30, slope: 0 },
+  ],
+  rock: wetRock,
+};
 
-const MOSS = `M962 600 968 591 992 585 1016 588 1021 600 1010 599 1005 616 998 603 986 610 976 602 962 600
-  M1054 598 1058 585 1092 577 1118 587 1121 600 1108 598 1102 614 1094 599 1078 606 1070 596 1054 598
-  M937 668 943 655 960 649 990 660 982 666 977 684 970 669 956 673 948 665 937 668
-  M915 722 919 712 937 701 960 714 950 720 945 738 938 723 915 722
-  M1079 676 1096 671 1116 681 1108 687 1103 704 1096 688 1084 690 1079 676
-  M1118 654 1130 645 1152 653 1156 670 1143 664 1136 676 1130 662 1118 654`;
-
-const LEDGE_FIRS: Fir[] = [
-  { x: 926, y: 714, height: 46 },
-  { x: 949, y: 658, height: 52 },
-  { x: 974, y: 594, height: 50 },
-  { x: 996, y: 591, height: 76 },
-  { x: 1070, y: 588, height: 62 },
-  { x: 1092, y: 585, height: 96 },
-  { x: 1112, y: 592, height: 54 },
-  { x: 1141, y: 655, height: 66 },
+const RIM_FIRS: Fir[] = [
+  { x: 960, y: 602, height: 44 },
+  { x: 984, y: 598, height: 72 },
+  { x: 1008, y: 595, height: 52 },
+  { x: 1094, y: 588, height: 92 },
+  { x: 1118, y: 592, height: 58 },
+  { x: 1152, y: 650, height: 60 },
 ];
 
-export function drawCliff(canvas: Canvas): void {
-  const silhouette = parseOutline(CLIFF);
-  const random = createRandom("moss");
-  canvas.fill(silhouette, cliff.mid);
-  canvas.fill(parseOutlines(LEFT_FACES), cliff.left);
-  canvas.fill(parseOutlines(RIGHT_FACES), cliff.right);
-  canvas.fill(silhouette, createVerticalGradient(620, 810, createFadeStops(woods.shade, [0, 0.8])));
-  canvas.fill(parseOutline(GORGE), wetRock.shade);
-  drawFirs(canvas, LEDGE_FIRS, nearWoods);
-  canvas.fill(
-    parseOutlines(MOSS).map((patch) => roughenLine(patch, random, 0.2, 9 / canvas.scale)),
-    createVerticalGradient(580, 740, [moss.lit, moss.mid]),
+/** Rounded clumps above the ledge, and strands that hang below it. */
+function createMoss({ x, y, width, slope }: Ledge): Outline {
+  const random = createRandom(x);
+  const getPoint = (offset: number, drop: number) => ({
+    x: x + offset,
+    y: y + offset * slope + drop,
+  });
+  const scatterOffsets = (spacing: number) =>
+    scatterPositions(random, -width / 2, width / 2, Math.round(width / spacing));
+  const clumps = scatterOffsets(13).flatMap((offset) => [
+    createControl(x + offset - 3, y + offset * slope - random(5, 11)),
+    getPoint(offset + 3, -2),
+  ]);
+  const strands = scatterOffsets(3.6).map((offset, index) =>
+    getPoint(offset, index % 2 === 0 ? random(1, 4) : 5 + 16 * random() ** 3),
   );
+  return [getPoint(-width / 2, 1), ...clumps, ...strands.reverse()];
+}
+
+function drawRockWall(canvas: Canvas, wall: RockWall): void {
+  const silhouette = parseOutline(wall.silhouette);
+  canvas.fill(silhouette, wall.rock.mid);
+  canvas.fill(parseOutlines(wall.leftFaces), wall.rock.left);
+  canvas.fill(parseOutlines(wall.rightFaces), wall.rock.right);
+  canvas.fill(parseOutlines(wall.recesses), wetRock.shade);
+  canvas.fill(
+    silhouette,
+    createVerticalGradient(600, 820, createFadeStops(woods.shade, [0, 0.42, 0.5])),
+  );
+  canvas.fill(
+    wall.ledges.map((ledge) => snapOutline(canvas, createMoss(ledge))),
+    moss.mid,
+  );
+}
+
+export function drawUpperCliff(canvas: Canvas): void {
+  drawFirs(canvas, RIM_FIRS, nearWoods);
+  drawRockWall(canvas, UPPER_WALL);
+}
+
+export function drawLowerCliff(canvas: Canvas): void {
+  drawRockWall(canvas, LOWER_WALL);
 }

@@ -1,5 +1,5 @@
 import type { Canvas } from "@/scenes/canvas";
-import { bindNumber, bindOpacity } from "@/scenes/kit/bindings";
+import { bindOpacity } from "@/scenes/kit/bindings";
 import { drawMist } from "@/scenes/kit/mist";
 import { transformPath } from "@/scenes/kit/outline";
 import { createFadeStops, createRadialGradient } from "@/scenes/kit/paint";
@@ -7,11 +7,13 @@ import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRidge } from "@/scenes/kit/ridges";
 import { drawWoodedRidge } from "@/scenes/kit/woodedRidges";
 import { SLOTS } from "@/scenes/materials";
-import { HORIZON_Y, MATERIALS } from "./materials";
+import { bindBodyPosition } from "@/scenes/sky/bodyPosition";
+import { MATERIALS } from "./materials";
 
 const { mist, farRange, farWoods, middleWoods, woods, nearWoods } = MATERIALS;
 
 const SUNBEAM_LENGTH = 340;
+const SUNBEAM = `M0 0 20 ${SUNBEAM_LENGTH}-20 ${SUNBEAM_LENGTH}`;
 
 export function drawMistyRidges(canvas: Canvas): void {
   drawRidge(canvas, {
@@ -46,7 +48,7 @@ export function drawMistyRidges(canvas: Canvas): void {
   ]);
   drawWoodedRidge(canvas, {
     crest:
-      "M0 720Q180 690 360 738Q560 700 740 752Q850 730 920 660Q990 570 1060 574Q1120 590 1180 650Q1280 690 1420 730Q1700 720 2000 680",
+      "M0 720Q180 690 360 738Q560 700 740 752Q850 736 950 684Q990 590 1060 590Q1120 610 1180 656Q1280 680 1420 730Q1700 720 2000 680",
     treeHeight: 27,
     slot: woods.mid,
     fadeY: 690,
@@ -57,32 +59,28 @@ export function drawMistyRidges(canvas: Canvas): void {
 
 /** Shafts of light that fan down from the sun through the mist. */
 export function drawSunbeams(canvas: Canvas): void {
-  const { x, width, height } = canvas.skyBand;
-  const origin = { x, y: HORIZON_Y };
+  const position = bindBodyPosition(canvas, "sun");
   const random = createRandom("sunbeams");
-  const beams = scatterPositions(random, -72, 72, 9).flatMap((rotationDeg) =>
-    transformPath(`M0 0 20 ${SUNBEAM_LENGTH}-20 ${SUNBEAM_LENGTH}`, {
-      ...origin,
-      rotationDeg,
-      scaleX: random(0.4, 1.3),
-    }),
+  const beams = scatterPositions(random, -56, 56, 7).flatMap((rotationDeg) =>
+    transformPath(SUNBEAM, { ...position.pivot, rotationDeg, scaleX: random(0.5, 1.5) }),
   );
-  const layer = {
-    x: bindNumber("sunX", 0, width),
-    y: bindNumber("sunY", 0, -height),
-    opacities: [bindOpacity("sunY", 0, 0.15), bindOpacity("skyClarity", 0.5, 1)],
-  };
+  // The beams are strongest under a low sun.
+  const opacities = [
+    bindOpacity("sunY", -0.02, 0.06),
+    bindOpacity("sunY", 1.1, 0.5),
+    bindOpacity("skyClarity", 0.5, 1),
+  ];
   const stops = createFadeStops(SLOTS.glow, [0, 0.2, 0.15, 0]);
-  canvas.addLayer(layer, () =>
-    canvas.fill(beams, createRadialGradient(origin, SUNBEAM_LENGTH, stops)),
+  canvas.addLayer({ ...position, opacities }, () =>
+    canvas.fill(beams, createRadialGradient(position.pivot, SUNBEAM_LENGTH, stops)),
   );
 }
 
 /** The woods that climb each side of the cliff. */
 export function drawWoodedSlopes(canvas: Canvas): void {
   const crests = [
-    "M-20 770Q200 760 420 806Q600 790 760 810Q860 796 930 770Q960 780 980 822",
-    "M1100 822Q1120 750 1170 728Q1260 736 1380 776Q1560 806 1720 780Q1900 756 2030 750",
+    "M-20 770Q200 760 420 806Q600 790 760 810Q860 796 930 756Q960 770 980 822",
+    "M1100 822Q1130 780 1180 762Q1260 706 1380 770Q1560 806 1720 780Q1900 756 2030 750",
   ];
   for (const crest of crests) {
     drawWoodedRidge(canvas, {

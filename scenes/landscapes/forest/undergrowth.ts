@@ -14,20 +14,19 @@ const CREST =
 const SPRUCES: Fir[] = [
   { x: 30, y: 990, height: 860 },
   { x: 214, y: 960, height: 500 },
-  { x: 738, y: 950, height: 326 },
-  { x: 1278, y: 960, height: 330 },
+  { x: 756, y: 956, height: 322 },
+  { x: 1262, y: 964, height: 270 },
   { x: 1790, y: 966, height: 540 },
   { x: 1975, y: 990, height: 900 },
 ];
 
 const FERNS: Fern[] = [
-  { x: 370, y: 962, height: 90 },
-  { x: 600, y: 960, height: 74 },
-  { x: 826, y: 948, height: 72 },
-  { x: 922, y: 972, height: 58 },
-  { x: 1196, y: 962, height: 72 },
-  { x: 1420, y: 964, height: 84 },
-  { x: 1650, y: 962, height: 92 },
+  { x: 380, y: 964, height: 110 },
+  { x: 560, y: 966, height: 84 },
+  { x: 880, y: 962, height: 86 },
+  { x: 1176, y: 966, height: 72 },
+  { x: 1490, y: 972, height: 96 },
+  { x: 1640, y: 962, height: 110 },
 ];
 
 /** The dark foreground: old spruces over ferns. */

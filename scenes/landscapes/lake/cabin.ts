@@ -86,7 +86,7 @@ export function drawMirroredLamplight(canvas: Canvas): void {
     { x: LANTERN.x, width: 13 },
   ];
   const glints = columns.flatMap(({ x, width }) =>
-    scatterPositions(random, 812, 876, 11).map((y) =>
+    scatterPositions(random, 812, 876, canvas.isGlance ? 5 : 8).map((y) =>
       createLens(x + random(-4, 4), y, width * random(0.6, 1.3), 1.8),
     ),
   );

@@ -1,13 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
-import { closeLine, flattenLine, getLineY } from "@/scenes/kit/edges";
-import { createGrass, type Tuft } from "@/scenes/kit/grass";
-import { parseOutline, transformPath, type Outline } from "@/scenes/kit/outline";
+import { createGrass, createGrassyBank, type Tuft } from "@/scenes/kit/grass";
+import { transformPath, type Outline } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
 import { drawSpruces } from "@/scenes/kit/spruces";
 import type { Fir } from "@/scenes/kit/trees";
-import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 
 const { bank, nearFir, nearStone } = MATERIALS;
@@ -19,8 +17,7 @@ const SPRUCES: Fir[] = [
   { x: 40, y: 930, height: 520 },
   { x: 168, y: 936, height: 380 },
   { x: 262, y: 944, height: 210 },
-  { x: 684, y: 938, height: 190 },
-  { x: 752, y: 946, height: 304 },
+  { x: 748, y: 950, height: 300 },
   { x: 1770, y: 950, height: 270 },
   { x: 1872, y: 936, height: 470 },
   { x: 1984, y: 926, height: 560 },
@@ -35,8 +32,8 @@ const BOULDERS: Rock[] = [
 
 const REEDS: Tuft[] = [
   { x: 560, y: 956, height: 70, bladeCount: 9 },
-  { x: 1176, y: 966, height: 66, bladeCount: 8, lean: -0.1 },
-  { x: 1234, y: 960, height: 112, bladeCount: 13, lean: -0.1 },
+  { x: 1176, y: 966, height: 60, bladeCount: 6, lean: -0.1 },
+  { x: 1234, y: 960, height: 100, bladeCount: 9, lean: -0.1 },
   { x: 1310, y: 952, height: 92, bladeCount: 11 },
   { x: 1380, y: 954, height: 60, bladeCount: 8 },
 ];
@@ -59,21 +56,12 @@ function createCattails({ x, y, height }: Tuft): Outline[] {
 
 /** The dark foreground: spruces, boulders, sedge and cattails. */
 export function drawNearBank(canvas: Canvas): void {
-  const crest = parseOutline(CREST);
-  const ground = flattenLine(crest);
-  const random = createRandom("sedge");
-  const sedge = scatterPositions(random, 0, STAGE_WIDTH, 44).map((x) => ({
-    x,
-    y: getLineY(ground, x) + 5,
-    height: random(16, 36),
-    bladeCount: 5,
-  }));
   drawRocks(canvas, BOULDERS, nearStone);
   drawSpruces(canvas, SPRUCES, nearFir);
   canvas.fill(
     [
-      closeLine(crest, STAGE_HEIGHT + 1),
-      ...createGrass(canvas, [...sedge, ...REEDS]),
+      createGrassyBank(canvas, CREST, 13),
+      ...createGrass(canvas, REEDS),
       ...REEDS.flatMap(createCattails),
     ],
     createVerticalGradient(840, 960, [nearFir.mid, bank.shade]),

@@ -2,7 +2,6 @@ import type { Canvas } from "@/scenes/canvas";
 import { parseOutline } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
-import { drawSpruces } from "@/scenes/kit/spruces";
 import { drawFirs, type Fir } from "@/scenes/kit/trees";
 import { drawWoodedRidge } from "@/scenes/kit/woodedRidges";
 import { FAR_SHORE_Y, ISLET_Y, MATERIALS, POINT_Y } from "./materials";
@@ -17,21 +16,17 @@ const FAR_SHORE =
 const POINT = `M1030 796Q1056 782 1090 778Q1180 770 1280 772Q1400 778 1500 768Q1760 744 2000 740L2000 798
   Q1700 802 1500 797Q1300 802 1180 798Q1100 801 1030 796`;
 
-const POINT_SPRUCES: Fir[] = [
-  { x: 1104, y: 780, height: 112 },
-  { x: 1146, y: 778, height: 158 },
-  { x: 1196, y: 782, height: 132 },
-  { x: 1238, y: 786, height: 92 },
-  { x: 1352, y: 784, height: 150 },
-  { x: 1394, y: 788, height: 104 },
+const POINT_FIRS: Fir[] = [
+  { x: 1112, y: 780, height: 124 },
+  { x: 1190, y: 784, height: 150 },
+  { x: 1228, y: 788, height: 98 },
+  { x: 1352, y: 786, height: 140 },
   { x: 1560, y: 780, height: 176 },
-  { x: 1612, y: 784, height: 120 },
-  { x: 1730, y: 772, height: 196 },
+  { x: 1606, y: 784, height: 110 },
 ];
 
 const POINT_ROCKS: Rock[] = [
   { x: 1044, y: 799, width: 28, height: 11 },
-  { x: 1150, y: 801, width: 20, height: 8 },
   { x: 1178, y: 802, width: 40, height: 17, topWidth: 0.45 },
   { x: 1204, y: 802, width: 20, height: 9 },
   { x: 1290, y: 802, width: 46, height: 18, topWidth: 0.5 },
@@ -97,6 +92,6 @@ export function drawWoodedPoint(canvas: Canvas): void {
     parseOutline(POINT),
     createVerticalGradient(776, POINT_Y + 4, [turf.lit, turf.mid, fir.shade]),
   );
-  drawSpruces(canvas, POINT_SPRUCES, fir);
+  drawFirs(canvas, POINT_FIRS, fir);
   drawRocks(canvas, POINT_ROCKS, stone);
 }

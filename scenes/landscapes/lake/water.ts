@@ -2,13 +2,13 @@ import type { Canvas } from "@/scenes/canvas";
 import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { createLens, createRect } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
-import { drawGlitter, drawRipples } from "@/scenes/kit/water";
+import { drawGlitter } from "@/scenes/kit/water";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { lerp } from "@/utils/math";
 import { FAR_SHORE_Y } from "./materials";
 
-/** Pale streaks where a breeze ruffles the water: x, y and width. */
+/** Pale streaks where a breeze ruffles the water. */
 const WIND_STREAKS = [
   { x: 960, y: 713, width: 620 },
   { x: 300, y: 713, width: 560 },
@@ -24,7 +24,7 @@ function createLake() {
 }
 
 function createMirroredSkyPaint() {
-  return createVerticalGradient(770, 980, [
+  return createVerticalGradient(750, 930, [
     SLOTS.skyHorizon,
     SLOTS.skyLower,
     SLOTS.skyMiddle,
@@ -39,10 +39,15 @@ export function drawMirroredSky(canvas: Canvas): void {
 /** Slivers of mirrored sky, which break up the edges of the reflections. */
 function drawSwell(canvas: Canvas): void {
   const random = createRandom("swell");
-  const slivers = scatterPositions(random, 0, STAGE_WIDTH, canvas.isGlance ? 50 : 150).map((x) => {
-    const nearness = random();
-    const width = random(40, 120) * (0.6 + nearness);
-    return createLens(x, lerp(745, 945, nearness), width, lerp(0.5, 3, nearness));
+  const slivers = scatterPositions(random, 0, STAGE_WIDTH, canvas.isGlance ? 40 : 170).map((x) => {
+    const nearness = Math.sqrt(random());
+    const y = lerp(760, 925, nearness);
+    const halfWidth = random(20, 56) * (0.6 + nearness);
+    return [
+      { x: x - halfWidth, y },
+      { x: x + halfWidth, y },
+      { x, y: y + lerp(0.4, 3, nearness) },
+    ];
   });
   canvas.fill(slivers, createMirroredSkyPaint());
 }
@@ -54,10 +59,9 @@ export function drawWaterSurface(canvas: Canvas): void {
     createLake(),
     createVerticalGradient(FAR_SHORE_Y, 980, [
       { slot: SLOTS.waterFar, opacity: 0.3 },
-      ...createFadeStops(SLOTS.water, [0.3, 0.42, 0.8]),
+      ...createFadeStops(SLOTS.water, [0.2, 0.36, 0.8]),
     ]),
   );
-  drawRipples(canvas, FAR_SHORE_Y, 950, 60);
   canvas.fill(
     WIND_STREAKS.map(({ x, y, width }) => createLens(x, y, width, 1.7)),
     createSolid(SLOTS.skyHorizon, 0.6),

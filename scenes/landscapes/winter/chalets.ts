@@ -52,14 +52,14 @@ const COTTAGE: Design = {
 };
 
 const UPPER_CHALETS: Chalet[] = [
-  { design: COTTAGE, walls: timber, x: 836, y: 752, scale: 0.5, scaleX: -1 },
-  { design: FARMHOUSE, walls: ochrePaint, x: 908, y: 741, scale: 0.66 },
+  { design: COTTAGE, walls: timber, x: 830, y: 749, scale: 0.52, scaleX: -1 },
+  { design: FARMHOUSE, walls: ochrePaint, x: 906, y: 738, scale: 0.62 },
   { design: FARMHOUSE, walls: timber, x: 1108, y: 745, scale: 0.64, scaleX: -1 },
 ];
 
 const LOWER_CHALETS: Chalet[] = [
   { design: FARMHOUSE, walls: redPaint, x: 470, y: 800, scale: 0.74 },
-  { design: FARMHOUSE, walls: timber, x: 864, y: 802, scale: 0.92, scaleX: -1 },
+  { design: FARMHOUSE, walls: timber, x: 868, y: 802, scale: 0.82 },
   { design: COTTAGE, walls: redPaint, x: 1062, y: 797, scale: 0.84 },
   { design: COTTAGE, walls: timber, x: 1172, y: 795, scale: 0.6 },
   { design: COTTAGE, walls: redPaint, x: 1520, y: 803, scale: 0.66, scaleX: -1 },
@@ -87,7 +87,7 @@ function drawChalets(canvas: Canvas, chalets: Chalet[]): void {
 
 export function drawUpperChalets(canvas: Canvas): void {
   drawChalets(canvas, UPPER_CHALETS);
-  drawSmoke(canvas, { x: 920, y: 684 }, 58);
+  drawSmoke(canvas, { x: 917, y: 685 }, 58);
   if (!canvas.isGlance) drawSmoke(canvas, { x: 1096, y: 690 }, 68);
 }
 

@@ -1,6 +1,7 @@
 import type { Canvas } from "@/scenes/canvas";
 import { drawWindows } from "@/scenes/kit/lamps";
 import { transformPath } from "@/scenes/kit/outline";
+import { createVerticalGradient } from "@/scenes/kit/paint";
 import { createEllipse } from "@/scenes/kit/primitives";
 import { MATERIALS } from "./materials";
 
@@ -11,6 +12,8 @@ const BASE = { x: 976, y: 742 };
 // Drawn around the foot of the tower's nearest corner.
 const NAVE = "M8-46 78-44 78 8 8 8";
 const NAVE_ROOF = "M6-78 58-76Q63-76 66-71L83-46Q85-40 78-40Q66-38 56-41Q40-38 30-41Q16-39 6-41";
+const NAVE_SHADOWS =
+  "M8-46 78-44 78-35 20-35 20 8 8 8 M35-35 37-35 38 8 35 8 M52-35 54-35 55 8 52 8 M70-35 72-35 73 8 70 8";
 const TOWER_FRONT = "M-23 8-22-122-11-135 0.4-122 0.4 8";
 const TOWER_SIDE = "M0 8 0-122 7-134 14-121 15 8";
 const SPIRE_LEFT = "M-25-119Q-12-146-4-204L-1-150 0-120-11-133";
@@ -25,7 +28,11 @@ const DOOR_AND_HANDS =
 
 export function drawChurch(canvas: Canvas): void {
   canvas.fill(transformPath(NAVE, BASE), plaster.mid);
-  canvas.fill(transformPath(NAVE_ROOF, BASE), snow.lit);
+  if (!canvas.isGlance) canvas.fill(transformPath(NAVE_SHADOWS, BASE), plaster.shade);
+  canvas.fill(
+    transformPath(NAVE_ROOF, BASE),
+    createVerticalGradient(BASE.y - 62, BASE.y - 38, [snow.lit, snow.mid]),
+  );
   canvas.fill(transformPath(TOWER_FRONT, BASE), plaster.left);
   canvas.fill(transformPath(TOWER_SIDE, BASE), plaster.right);
   canvas.fill(

@@ -1,28 +1,55 @@
 import type { Canvas } from "@/scenes/canvas";
+import { LAMP_OPACITIES } from "@/scenes/kit/bindings";
 import { smoothOutline } from "@/scenes/kit/edges";
+import { createGrass, type Tuft } from "@/scenes/kit/grass";
 import { parseOutline, parseOutlines, transformOutline } from "@/scenes/kit/outline";
-import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { createStroke } from "@/scenes/kit/primitives";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { ice, snow } = MATERIALS;
+const { ice, snow, timber } = MATERIALS;
 
-const POND =
-  "M930 846 976 836 1000 820 1090 817 1150 824 1230 820 1330 836 1340 858 1270 868 1230 892 1130 900 1060 888 990 890 966 870 930 862";
-const SKATE_MARKS = `M1000 856Q1010 842 1080 842Q1170 844 1168 860Q1160 876 1090 874Q1030 870 1050 858Q1080 850 1110 858
-  M1120 882Q1210 880 1226 858Q1232 842 1180 836`;
+const POND = `M918 848 960 838 1004 836 972 826 1030 818 1100 817 1140 824 1200 818 1300 824 1270 834 1380 840 1350 858 1270 862
+  1290 876 1210 890 1130 896 1084 884 1020 890 968 880 1000 868 936 862`;
+const BLOWN_SNOW = `M940 853Q990 843 1060 846Q1000 849 940 853 M1000 880Q1050 872 1110 882Q1050 878 1000 880
+  M1170 836Q1230 828 1290 838Q1230 834 1170 836 M1210 866Q1260 850 1340 848Q1270 856 1210 866`;
+const SKATE_MARKS = `M1010 860Q1020 848 1090 848Q1170 850 1168 864Q1160 878 1100 876Q1040 872 1056 862Q1076 856 1106 857
+  M1130 886Q1210 880 1222 858Q1226 844 1170 840`;
+
+// The blurred reflections of the nearest houses and of their windows.
+const MIRRORED_HOUSES =
+  "M1026 821 1100 820 1106 850 1088 874 1044 874 1020 850 M1114 821 1142 822 1128 872 M1148 822 1200 820 1204 842 1160 860 1144 842 M1208 820 1250 822 1228 880";
+const MIRRORED_WINDOWS =
+  "M1034 821 1055 820 1053 876 1036 876 M1068 820 1076 820 1075 866 1069 866 M1090 820 1098 820 1097 866 1091 866 M1152 823 1167 822 1165 870 1154 870";
+
+const REEDS: Tuft[] = [
+  { x: 938, y: 864, height: 26, bladeCount: 5 },
+  { x: 953, y: 868, height: 16, bladeCount: 4 },
+  { x: 1350, y: 860, height: 28, bladeCount: 7 },
+];
 
 export function drawPond(canvas: Canvas): void {
   const pond = smoothOutline(parseOutline(POND));
-  canvas.fill(transformOutline(pond, { x: -1, y: -4 }), snow.shade);
+  canvas.fill(transformOutline(pond, { x: -1, y: -3 }), snow.shade);
+  canvas.fill(pond, createVerticalGradient(812, 920, [SLOTS.skyLower, SLOTS.skyMiddle, ice.shade]));
+  canvas.fill(pond, createSolid(snow.mid, 0.35));
   canvas.fill(
-    pond,
-    createVerticalGradient(816, 900, [SLOTS.skyHorizon, SLOTS.skyLower, SLOTS.skyMiddle]),
+    parseOutlines(MIRRORED_HOUSES),
+    createVerticalGradient(818, 872, createFadeStops(ice.shade, [0.55, 0])),
   );
-  canvas.fill(pond, createSolid(ice.mid, 0.4));
+  canvas.addLayer({ opacities: LAMP_OPACITIES }, () =>
+    canvas.fill(
+      parseOutlines(MIRRORED_WINDOWS),
+      createVerticalGradient(818, 868, createFadeStops(SLOTS.lamp, [0.2, 0.5, 0.2, 0])),
+    ),
+  );
   canvas.fill(
-    parseOutlines(SKATE_MARKS).map((mark) => createStroke(mark, 0.4, 1.2)),
-    createSolid(snow.lit, 0.6),
+    [
+      ...parseOutlines(BLOWN_SNOW),
+      ...parseOutlines(SKATE_MARKS).map((mark) => createStroke(mark, 0.5, 1.3)),
+    ],
+    createSolid(SLOTS.foam, 0.55),
   );
+  if (!canvas.isGlance) canvas.fill(createGrass(canvas, REEDS), timber.shade);
 }

@@ -1,0 +1,66 @@
+import type { Canvas } from "../canvas";
+import type { Material } from "../materials";
+import { parseOutline, transformOutline, type Placement } from "./outline";
+import { createRandom } from "./random";
+import { snapOutline } from "./snap";
+import { drawSpruceSilhouettes, getBoughPoint, type Bough } from "./spruces";
+import type { Fir } from "./trees";
+
+// A load of snow, drawn 100 units wide for a bough that points right.
+const LOAD = "M-50 0Q-28-20 4-18Q38-16 52 6Q54 24 36 14Q28 34 10 16Q-6 30-18 12Q-36 16-50 0";
+const LOAD_TOP = "M-50 0Q-28-20 4-18Q38-16 52 6Q44 14 32 5Q22 20 6 6Q-20 14-50 0";
+
+/** Snow presses the boughs together, so that fewer of them show. */
+const BOUGH_DENSITY = 0.68;
+
+// In points. A shorter bough has no neighbor that points at the viewer.
+const MIN_FRONT_BOUGH_LENGTH = 9;
+
+function placeSideLoad(bough: Bough): Placement {
+  const random = createRandom(bough.y);
+  const direction = Math.sign(bough.reach);
+  const width = Math.abs(bough.reach) * random(0.66, 0.86) + 4;
+  return {
+    ...getBoughPoint(bough, 0.58, -0.02),
+    scaleX: (direction * width) / 100,
+    scaleY: (bough.thickness * random(0.9, 1.25) + 2) / 100,
+    rotationDeg: direction * (8 + (30 * bough.droop) / Math.abs(bough.reach)),
+  };
+}
+
+function placeFrontLoad(bough: Bough): Placement {
+  const random = createRandom(bough.reach);
+  const offset = random(-0.25, 0.25);
+  return {
+    x: bough.x + bough.reach * offset,
+    y: bough.y + bough.thickness * random(0.9, 1.2),
+    scaleX: (Math.sign(offset) * bough.reach * random(0.55, 0.8)) / 100,
+    scaleY: (bough.thickness * random(0.85, 1.15)) / 100,
+    rotationDeg: offset * 70,
+  };
+}
+
+/** Draws one depth band of snow-laden spruces as up to five shapes. */
+export function drawLadenSpruces(
+  canvas: Canvas,
+  spruces: Fir[],
+  needles: Material,
+  snow: Material,
+): void {
+  const boughs = drawSpruceSilhouettes(canvas, spruces, needles.mid, BOUGH_DENSITY);
+  const left = boughs.filter(({ reach }) => reach < 0).map(placeSideLoad);
+  const right = boughs.filter(({ reach }) => reach > 0).map(placeSideLoad);
+  const front = boughs
+    .filter(({ reach }) => reach * canvas.scale > MIN_FRONT_BOUGH_LENGTH)
+    .map(placeFrontLoad);
+
+  function createLoads(path: string, placements: Placement[]) {
+    const outline = parseOutline(path);
+    return placements.map((placement) => snapOutline(canvas, transformOutline(outline, placement)));
+  }
+
+  if (!canvas.isGlance) canvas.fill(createLoads(LOAD, [...left, ...right, ...front]), snow.shade);
+  canvas.fill(createLoads(LOAD_TOP, left), snow.left);
+  canvas.fill(createLoads(LOAD_TOP, right), snow.right);
+  canvas.fill(createLoads(LOAD_TOP, front), snow.mid);
+}
