@@ -19,11 +19,11 @@ const MIN_FRONT_BOUGH_LENGTH = 9;
 function placeSideLoad(bough: Bough): Placement {
   const random = createRandom(bough.y);
   const direction = Math.sign(bough.reach);
-  const width = Math.abs(bough.reach) * random(0.66, 0.86) + 4;
+  const width = Math.abs(bough.reach) * random(0.78, 0.94) + 3;
   return {
-    ...getBoughPoint(bough, 0.58, -0.02),
+    ...getBoughPoint(bough, 0.54, 0),
     scaleX: (direction * width) / 100,
-    scaleY: (bough.thickness * random(0.9, 1.25) + 2) / 100,
+    scaleY: Math.min(bough.thickness * random(1, 1.35), width * 0.95) / 100,
     rotationDeg: direction * (8 + (30 * bough.droop) / Math.abs(bough.reach)),
   };
 }

@@ -30,9 +30,9 @@ function drawSoftEllipse(
 }
 
 /** Draws one shape for each visible bank. */
-export function drawMist(canvas: Canvas, banks: SoftEllipse[], slot = SLOTS.skyHorizon): void {
+export function drawMist(canvas: Canvas, banks: SoftEllipse[]): void {
   for (const bank of banks) {
-    if (canvas.isInView(bank.x, bank.width / 3)) drawSoftEllipse(canvas, bank, slot);
+    if (canvas.isInView(bank.x, bank.width / 3)) drawSoftEllipse(canvas, bank, SLOTS.foam);
   }
 }
 

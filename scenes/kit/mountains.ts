@@ -5,7 +5,7 @@ import { closeLine, getLineY, joinLines, roughenLine } from "./edges";
 import { getBox, parseOutline, parseOutlines, type Outline, type Point } from "./outline";
 import { createFadeStops, createSolid, createVerticalGradient } from "./paint";
 import { createRandom } from "./random";
-import { snapOutline } from "./snap";
+import { getDetailScale, snapOutline } from "./snap";
 
 /** Each string is a path. A contour whose two ends are points of `crest` is closed along it. */
 export interface Mountain {
@@ -25,6 +25,9 @@ export interface Mountain {
 
 // Rock is translucent over the snow, so that both share one set of lit and shaded faces.
 const ROCK_OPACITY = 0.66;
+
+// A cool white keeps sunlit snow distinct from a golden sky.
+const SUMMIT_STOPS = createFadeStops(SLOTS.precipitation, [0.2, 0.14]);
 
 function getCrestSection(crest: Point[], left: number, right: number): Point[] {
   return crest.filter(({ x }) => x >= left && x <= right);
@@ -57,7 +60,7 @@ export function drawMountain(canvas: Canvas, mountain: Mountain): void {
   if (!canvas.isInView((left + right) / 2, (right - left) / 2)) return;
 
   const roughenEdge = (line: Point[]) =>
-    roughenLine(line, createRandom(line.length), 0.13, Math.max(13, 13 / canvas.scale)).map(
+    roughenLine(line, createRandom(line.length), 0.13, 12 / getDetailScale(canvas)).map(
       ({ x, y }) => ({ x, y: Math.min(y, bottom) }),
     );
   const parseEdges = (path: string) => parseOutlines(path).map(roughenEdge);
@@ -82,6 +85,9 @@ export function drawMountain(canvas: Canvas, mountain: Mountain): void {
   );
   fillSnapped(
     [silhouette],
-    createVerticalGradient(top, bottom, createFadeStops(SLOTS.haze, [0, 0, 0.16, 0.8])),
+    createVerticalGradient(top, bottom, [
+      ...SUMMIT_STOPS,
+      ...createFadeStops(SLOTS.haze, [0.14, 0.8]),
+    ]),
   );
 }

@@ -26,13 +26,13 @@ function createBoughs({ x, y, height }: Fir, tierCount: number): Bough[] {
   return [-1, 1].flatMap((direction) =>
     Array.from({ length: tierCount }, (_, tier) => {
       const fraction = ((tier + random(0.15, 0.85)) / tierCount) ** 1.4;
-      const length = maxReach * (0.05 + 0.95 * fraction ** 0.88) * random(0.72, 1.16);
-      const thickness = (height / tierCount) * (0.3 + 1.15 * fraction ** 0.6);
+      const length = maxReach * (0.04 + 0.96 * fraction ** 0.8) * random(0.72, 1.16);
+      const thickness = (height / tierCount) * (0.14 + 1.3 * fraction ** 0.55);
       return {
         x,
         y: y - height * (0.96 - 0.77 * fraction),
         reach: direction * length,
-        droop: length * random(0.34, 0.5) + thickness * 0.35,
+        droop: length * random(0.34, 0.5) * fraction ** 0.3 + thickness * 0.4,
         thickness,
       };
     }),
@@ -70,9 +70,9 @@ function createFringe(bough: Bough, depth: number, scale: number): Outline {
 function createTrunk({ x, y, height }: Fir): Outline {
   return [
     { x: x - height * 0.02, y },
-    { x: x - height * 0.008, y: y - height * 0.93 },
+    { x: x - height * 0.004, y: y - height * 0.93 },
     { x, y: y - height },
-    { x: x + height * 0.008, y: y - height * 0.93 },
+    { x: x + height * 0.004, y: y - height * 0.93 },
     { x: x + height * 0.02, y },
   ];
 }

@@ -33,7 +33,10 @@ export function drawTent(canvas: Canvas): void {
     createSolid(fir.shade, 0.45),
   );
   drawLightPool(canvas, { x: TENT.x + 36, y: TENT.y + 10, width: 320, height: 84, opacity: 0.75 });
-  canvas.fill(transformPath(SIDE, TENT), tent.left);
+  canvas.fill(
+    transformPath(SIDE, TENT),
+    createVerticalGradient(TENT.y - 56, TENT.y + 10, [tent.lit, tent.left]),
+  );
   canvas.fill(transformPath(FRONT, TENT), tent.right);
   canvas.fill(transformPath(ENTRANCE, TENT), bark.shade);
   canvas.fill(transformPath(FLAPS, TENT), tent.mid);

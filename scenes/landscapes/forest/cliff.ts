@@ -46,7 +46,8 @@ const UPPER_WALL: RockWall = {
     M1106 600 1114 604 1115 658 1106 668 1108 626 M1122 590 1132 596 1138 630 1146 652 1151 694 1146 760 1134 760 1135 706 1128 672 1123 640
     M1182 656 1196 658 1210 684 1196 688 1192 760 1178 760 1184 700 M1228 692 1246 698 1270 800 1230 800`,
   recesses: `M1042 597 1068 597 1077 606 1085 620 1088 652 1096 676 1104 708 1106 770 1014 770 1018 700 1027 680 1026 644 1035 626
-    M942 620 975 622 983 636 968 628 951 632 M1095 612 1122 618 1103 624 M1119 700 1151 694 1127 712 M999 634 1023 628 1009 640`,
+    M942 620 975 622 951 626 M975 622 983 636 977 664 980 637 M1103 624 1123 619 1104 626 1101 662 M1119 700 1151 693 1128 702 1126 740 1125 704
+    M999 634 1023 627 1001 637 993 668 M942 702 964 702 970 716 962 705`,
   ledges: [
     { x: 990, y: 594, width: 96, slope: -0.14 },
     { x: 1102, y: 585, width: 64, slope: 0.14 },
@@ -69,7 +70,6 @@ const LOWER_WALL: RockWall = {
   ledges: [
     { x: 978, y: 731, width: 44, slope: -0.25 },
     { x: 1098, y: 728, width: 40, slope: 0.22 },
-    { x: 948, y: 788, width: 30, slope: 0 },
   ],
   rock: wetRock,
 };
@@ -80,7 +80,6 @@ const RIM_FIRS: Fir[] = [
   { x: 1008, y: 595, height: 52 },
   { x: 1094, y: 588, height: 92 },
   { x: 1118, y: 592, height: 58 },
-  { x: 1152, y: 650, height: 60 },
 ];
 
 /** Rounded clumps above the ledge, and strands that hang below it. */
@@ -110,7 +109,7 @@ function drawRockWall(canvas: Canvas, wall: RockWall): void {
   canvas.fill(parseOutlines(wall.recesses), wetRock.shade);
   canvas.fill(
     silhouette,
-    createVerticalGradient(600, 820, createFadeStops(woods.shade, [0, 0.42, 0.5])),
+    createVerticalGradient(600, 820, createFadeStops(woods.shade, [0, 0.45, 0.35])),
   );
   canvas.fill(
     wall.ledges.map((ledge) => snapOutline(canvas, createMoss(ledge))),

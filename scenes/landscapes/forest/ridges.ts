@@ -42,9 +42,9 @@ export function drawMistyRidges(canvas: Canvas): void {
     baseY: 765,
   });
   drawMist(canvas, [
-    { x: 380, y: 690, width: 760, height: 110, opacity: 0.7 },
-    { x: 850, y: 700, width: 440, height: 80, opacity: 0.7 },
-    { x: 1560, y: 690, width: 640, height: 100, opacity: 0.7 },
+    { x: 380, y: 690, width: 760, height: 110, opacity: 0.5 },
+    { x: 850, y: 700, width: 440, height: 80, opacity: 0.5 },
+    { x: 1560, y: 690, width: 640, height: 100, opacity: 0.5 },
   ]);
   drawWoodedRidge(canvas, {
     crest:

@@ -32,7 +32,12 @@ export function drawStream(canvas: Canvas): void {
   canvas.fill(transformOutline(stream, { y: -3.5 }), fir.shade);
   canvas.fill(
     stream,
-    createVerticalGradient(812, 950, [SLOTS.waterFar, SLOTS.waterMiddle, SLOTS.water]),
+    createVerticalGradient(805, 965, [
+      SLOTS.skyLower,
+      SLOTS.waterFar,
+      SLOTS.waterMiddle,
+      SLOTS.water,
+    ]),
   );
   canvas.fill(
     parseOutlines(RIFFLES),

@@ -50,12 +50,12 @@ export function drawCanoe(canvas: Canvas): void {
 export function drawDucks(canvas: Canvas): void {
   if (canvas.isGlance) return;
   const ducks = [
-    { x: 1040, y: 894, scale: 1.1 },
-    { x: 1074, y: 886, scale: 0.95 },
-    { x: 1092, y: 901, scale: 1.05 },
+    { x: 1026, y: 898, scale: 0.92 },
+    { x: 1056, y: 889, scale: 0.8 },
+    { x: 1074, y: 904, scale: 0.88 },
   ];
   const createParts = (path: string) => ducks.flatMap((duck) => transformPath(path, duck));
-  const motions = [createCrossingMotion(60, -70, 110_000)];
+  const motions = [createCrossingMotion(50, -30, 80_000)];
   canvas.addLayer({ opacities: LIFE_OPACITIES, motions }, () => {
     canvas.fill(createParts(DUCK_WAKE), createSolid(SLOTS.foam, 0.6));
     canvas.fill(createParts(DUCK_BODY), feathers.lit);

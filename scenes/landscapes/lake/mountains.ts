@@ -60,7 +60,7 @@ const RIGHT_RANGE: Mountain = {
   rock: farRock,
 };
 
-export function drawMountains(canvas: Canvas): void {
+export function drawFarRidge(canvas: Canvas): void {
   drawRidge(canvas, {
     crest:
       "M0 610 260 560 480 580 640 604 700 624 748 618 790 627 860 612 1130 600 1180 624 1226 626 1262 616 1310 624 1380 596 1520 570 1780 550 2000 600",
@@ -68,7 +68,13 @@ export function drawMountains(canvas: Canvas): void {
     material: farRange,
     mist: 0.9,
   });
+}
+
+export function drawSideRanges(canvas: Canvas): void {
   drawMountain(canvas, LEFT_RANGE);
   drawMountain(canvas, RIGHT_RANGE);
+}
+
+export function drawHorn(canvas: Canvas): void {
   drawMountain(canvas, HORN);
 }

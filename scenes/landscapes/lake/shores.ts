@@ -13,8 +13,8 @@ const VALLEY_SIDES =
 const FAR_SHORE =
   "M0 672Q200 668 380 698Q560 690 700 698Q800 706 900 711L1100 711Q1400 702 1600 690Q1800 668 2000 664";
 
-const POINT = `M1030 796Q1056 782 1090 778Q1180 770 1280 772Q1400 778 1500 768Q1760 744 2000 740L2000 798
-  Q1700 802 1500 797Q1300 802 1180 798Q1100 801 1030 796`;
+const POINT = `M1030 796Q1056 782 1090 778Q1180 770 1260 776Q1330 790 1400 786Q1480 768 1580 774Q1680 790 1760 784Q1900 772 2000 776L2000 798
+  Q1800 804 1700 798Q1600 804 1500 797Q1300 802 1180 798Q1100 801 1030 796`;
 
 const POINT_FIRS: Fir[] = [
   { x: 1112, y: 780, height: 124 },
@@ -68,6 +68,7 @@ export function drawIslet(canvas: Canvas): void {
     backFir,
   );
   canvas.fill(parseOutline("M456 764Q490 748 536 749Q590 750 622 764Q540 767 456 764"), turf.mid);
+  if (canvas.isGlance) return;
   drawRocks(
     canvas,
     [
@@ -86,12 +87,12 @@ export function drawWoodedPoint(canvas: Canvas): void {
     slot: backFir.mid,
     fadeY: 690,
     baseSlot: backFir.shade,
-    baseY: 786,
+    baseY: POINT_Y,
   });
   canvas.fill(
     parseOutline(POINT),
     createVerticalGradient(776, POINT_Y + 4, [turf.lit, turf.mid, fir.shade]),
   );
   drawFirs(canvas, POINT_FIRS, fir);
-  drawRocks(canvas, POINT_ROCKS, stone);
+  if (!canvas.isGlance) drawRocks(canvas, POINT_ROCKS, stone);
 }

@@ -72,7 +72,7 @@ export function drawAurora(canvas: Canvas): void {
     for (const arc of ARCS) {
       // Whole-point edges leave no seam between neighboring arcs.
       const sky = snapOutline(canvas, createRect(arc.left, 0, arc.right - arc.left, HORIZON_Y));
-      canvas.fill(sky, createCurtainPaint(arc, 0.26));
+      canvas.fill(sky, createCurtainPaint(arc, 0.2));
       for (const spacing of raySpacings) {
         const rays = createRays(arc, spacing).map((ray) => snapOutline(canvas, ray));
         canvas.fill(rays, createCurtainPaint(arc, 0.07));

@@ -9,7 +9,7 @@ import { MATERIALS } from "./materials";
 const { fur, snow, darkTimber, redPaint, plaster, ice } = MATERIALS;
 
 const FOX = { x: 930, y: 914, scale: 0.6 };
-const SKATER = { x: 1106, y: 856, scale: 0.5 };
+const SKATER = { x: 1106, y: 860, scale: 0.44 };
 
 // Drawn facing right, around the ground under the body.
 const FOX_BODY = `M-22-32Q-6-36 12-33Q24-34 25-24Q23-17 19-14L18-2 21 0 14.5 0 13-15Q0-14-11-19Q-13-13-19-9L-18-2-15 0-21.5 0-24-11Q-30-24-22-32`;

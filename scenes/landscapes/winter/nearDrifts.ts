@@ -20,7 +20,7 @@ const SPRUCES: Fir[] = [
   { x: 50, y: 950, height: 480 },
   { x: 236, y: 956, height: 270 },
   { x: 758, y: 956, height: 306 },
-  { x: 1256, y: 962, height: 160 },
+  { x: 1244, y: 962, height: 150 },
   { x: 1746, y: 960, height: 280 },
   { x: 1940, y: 950, height: 486 },
 ];
@@ -44,9 +44,9 @@ export function drawNearDrifts(canvas: Canvas): void {
 
   const twigs = createBareTrees(canvas, ROWAN_STEMS);
   const berries = twigs
-    .filter((_, index) => index % 2 === 1)
+    .filter((_, index) => index % 3 === 1)
     .flatMap((twig) => twig.slice(1, 2))
-    .map(({ x, y }) => createEllipse(x, y, 1.9));
+    .map(({ x, y }) => createEllipse(x, y, 1.7));
   canvas.fill(twigs, darkTimber.shade);
   canvas.fill(berries, redPaint.lit);
   canvas.fill(

@@ -32,11 +32,14 @@ const REEDS: Tuft[] = [
 export function drawPond(canvas: Canvas): void {
   const pond = smoothOutline(parseOutline(POND));
   canvas.fill(transformOutline(pond, { x: -1, y: -3 }), snow.shade);
-  canvas.fill(pond, createVerticalGradient(812, 920, [SLOTS.skyLower, SLOTS.skyMiddle, ice.shade]));
-  canvas.fill(pond, createSolid(snow.mid, 0.35));
+  canvas.fill(
+    pond,
+    createVerticalGradient(796, 900, [SLOTS.skyLower, SLOTS.waterMiddle, SLOTS.skyUpper]),
+  );
+  canvas.fill(pond, createSolid(SLOTS.foam, 0.2));
   canvas.fill(
     parseOutlines(MIRRORED_HOUSES),
-    createVerticalGradient(818, 872, createFadeStops(ice.shade, [0.55, 0])),
+    createVerticalGradient(818, 872, createFadeStops(ice.shade, [0.4, 0])),
   );
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () =>
     canvas.fill(

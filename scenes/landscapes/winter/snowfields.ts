@@ -1,16 +1,16 @@
 import type { Canvas } from "@/scenes/canvas";
 import { createBareTrees, type BareTree } from "@/scenes/kit/bareTrees";
 import { closeLine } from "@/scenes/kit/edges";
-import { drawLadenSpruces } from "@/scenes/kit/ladenSpruces";
 import { drawLightPool } from "@/scenes/kit/mist";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
 import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { drawSnowyFirs } from "@/scenes/kit/snowyFirs";
 import type { Fir } from "@/scenes/kit/trees";
 import { STAGE_HEIGHT } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { snow, spruce, timber } = MATERIALS;
+const { skylight, snow, spruce, timber } = MATERIALS;
 
 const CHURCH_HILL =
   "M0 770Q200 750 400 772Q600 786 760 764Q880 738 980 738Q1120 736 1240 760Q1400 786 1560 772Q1800 752 2000 766";
@@ -23,10 +23,12 @@ const DRIFT_SHADOWS = `M120 826Q260 822 380 840Q260 832 120 826 M360 806Q480 800
   M1400 812Q1520 804 1660 810Q1600 816 1630 822Q1500 824 1400 812 M380 896Q520 874 700 900Q540 888 380 896
   M1380 904Q1520 872 1740 896Q1540 888 1380 904 M990 920Q1090 910 1200 920Q1090 917 1040 928`;
 
-const SPRUCES: Fir[] = [
+const FIRS: Fir[] = [
   { x: 340, y: 808, height: 70 },
   { x: 388, y: 804, height: 112 },
-  { x: 1128, y: 784, height: 78 },
+  { x: 806, y: 802, height: 70 },
+  { x: 1158, y: 756, height: 74 },
+  { x: 1124, y: 790, height: 50 },
   { x: 1228, y: 798, height: 108 },
   { x: 1600, y: 808, height: 124 },
   { x: 1652, y: 808, height: 76 },
@@ -40,22 +42,29 @@ const BARE_TREES: BareTree[] = [
 
 /** Snow that is bright on its crest and deepens to blue at `shadeY`, behind the next drift. */
 function drawDrift(canvas: Canvas, crest: string, crestY: number, shadeY: number): void {
+  const drift = closeLine(parseOutline(crest), STAGE_HEIGHT);
+  canvas.fill(drift, createVerticalGradient(crestY, shadeY, [SLOTS.foam, snow.shade]));
+  if (canvas.isGlance) return;
+  // Skylight keeps the snow from turning the color of sand under a low sun.
   canvas.fill(
-    closeLine(parseOutline(crest), STAGE_HEIGHT),
-    createVerticalGradient(crestY, shadeY, [SLOTS.foam, snow.shade]),
+    drift,
+    createVerticalGradient(crestY, shadeY, [
+      { slot: SLOTS.precipitation, opacity: 0.3 },
+      { slot: skylight.lit, opacity: 0.12 },
+    ]),
   );
 }
 
 export function drawChurchHill(canvas: Canvas): void {
   drawDrift(canvas, CHURCH_HILL, 738, 825);
   drawLightPool(canvas, { x: 1000, y: 748, width: 380, height: 70, opacity: 0.45 });
-  drawLadenSpruces(canvas, SPRUCES, spruce, snow);
+  drawSnowyFirs(canvas, FIRS, spruce, snow);
   canvas.fill(createBareTrees(canvas, BARE_TREES), timber.shade);
 }
 
 export function drawSnowfield(canvas: Canvas): void {
-  drawDrift(canvas, SNOWFIELD, 802, 935);
-  drawDrift(canvas, MEADOW, 868, 1000);
+  drawDrift(canvas, SNOWFIELD, 798, 930);
+  drawDrift(canvas, MEADOW, 866, 975);
   canvas.fill(parseOutlines(DRIFT_SHADOWS), createSolid(snow.shade, 0.36));
   drawLightPool(canvas, { x: 870, y: 806, width: 200, height: 50, opacity: 0.65 });
   drawLightPool(canvas, { x: 1080, y: 802, width: 280, height: 46, opacity: 0.6 });
