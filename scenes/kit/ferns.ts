@@ -10,7 +10,7 @@ export interface Fern extends Point {
 }
 
 const FROND_LEANS_DEG = [-34, 12, 38];
-const LEAFLET_COUNT = 13;
+const LEAFLET_COUNT = 12;
 
 /** `leanDeg` is clockwise from up at the root. The frond arches further toward its tip. */
 function createFrond(root: Point, length: number, leanDeg: number): Outline {

@@ -1,9 +1,11 @@
 import type { Canvas } from "../canvas";
 import type { Material } from "../materials";
 import { parseOutline, transformOutline, type Placement } from "./outline";
+import { createSolid } from "./paint";
 import { createRandom } from "./random";
 import { snapOutline } from "./snap";
-import { drawSpruceSilhouettes, getBoughPoint, type Bough } from "./spruces";
+import { drawSnowyFirs } from "./snowyFirs";
+import { drawSpruceSilhouettes, getBoughPoint, MIN_BOUGH_SCALE, type Bough } from "./spruces";
 import type { Fir } from "./trees";
 
 // A load of snow, drawn 100 units wide for a bough that points right.
@@ -11,7 +13,10 @@ const LOAD = "M-50 0Q-28-20 4-18Q38-16 52 6Q54 24 36 14Q28 34 10 16Q-6 30-18 12Q
 const LOAD_TOP = "M-50 0Q-28-20 4-18Q38-16 52 6Q44 14 32 5Q22 20 6 6Q-20 14-50 0";
 
 /** Snow presses the boughs together, so that fewer of them show. */
-const BOUGH_DENSITY = 0.68;
+const BOUGH_DENSITY = 0.66;
+
+// A thinner load's shaded underside would be less than a point high.
+const MIN_SHADED_LOAD_SCALE = 0.2;
 
 // In points. A shorter bough has no neighbor that points at the viewer.
 const MIN_FRONT_BOUGH_LENGTH = 9;
@@ -47,6 +52,10 @@ export function drawLadenSpruces(
   needles: Material,
   snow: Material,
 ): void {
+  if (canvas.scale < MIN_BOUGH_SCALE) {
+    drawSnowyFirs(canvas, spruces, needles, snow);
+    return;
+  }
   const boughs = drawSpruceSilhouettes(canvas, spruces, needles.mid, BOUGH_DENSITY);
   const left = boughs.filter(({ reach }) => reach < 0).map(placeSideLoad);
   const right = boughs.filter(({ reach }) => reach > 0).map(placeSideLoad);
@@ -59,7 +68,10 @@ export function drawLadenSpruces(
     return placements.map((placement) => snapOutline(canvas, transformOutline(outline, placement)));
   }
 
-  if (!canvas.isGlance) canvas.fill(createLoads(LOAD, [...left, ...right, ...front]), snow.shade);
+  const thickLoads = [...left, ...right, ...front].filter(
+    ({ scaleY = 1 }) => scaleY > MIN_SHADED_LOAD_SCALE,
+  );
+  canvas.fill(createLoads(LOAD, thickLoads), createSolid(snow.shade, 0.74));
   canvas.fill(createLoads(LOAD_TOP, left), snow.left);
   canvas.fill(createLoads(LOAD_TOP, right), snow.right);
   canvas.fill(createLoads(LOAD_TOP, front), snow.mid);

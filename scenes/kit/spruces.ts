@@ -6,7 +6,7 @@ import type { Material } from "../materials";
 import { createControl, type Outline, type Point } from "./outline";
 import { createRandom } from "./random";
 import { getDetailScale, snapOutline } from "./snap";
-import type { Fir } from "./trees";
+import { drawFirs, type Fir } from "./trees";
 
 /** (x, y) is where the bough's upper edge meets the trunk. */
 export interface Bough extends Point {
@@ -16,6 +16,9 @@ export interface Bough extends Point {
   droop: number;
   thickness: number;
 }
+
+/** Below this `canvas.scale`, single boughs merge into lumps, and plain firs look better. */
+export const MIN_BOUGH_SCALE = 0.45;
 
 // In points.
 const MIN_HIGHLIGHT_LENGTH = 8;
@@ -87,7 +90,7 @@ export function drawSpruceSilhouettes(
   const scale = getDetailScale(canvas);
   const trees = spruces.filter((tree) => canvas.isInView(tree.x, tree.height / 4));
   const boughs = trees.flatMap((tree) =>
-    createBoughs(tree, clamp(Math.round(Math.sqrt(tree.height * scale) * 1.1 * density), 4, 28)),
+    createBoughs(tree, Math.round(Math.sqrt(tree.height) * density)),
   );
   const silhouettes = [
     ...trees.map(createTrunk),
@@ -102,9 +105,11 @@ export function drawSpruceSilhouettes(
 
 /** Draws one depth band as up to three shapes: the silhouettes, then the boughs' tops on each side. */
 export function drawSpruces(canvas: Canvas, spruces: Fir[], needles: Material): void {
+  if (canvas.scale < MIN_BOUGH_SCALE) {
+    drawFirs(canvas, spruces, needles);
+    return;
+  }
   const boughs = drawSpruceSilhouettes(canvas, spruces, needles.shade);
-  if (canvas.isGlance) return;
-
   const scale = getDetailScale(canvas);
   const createTops = (direction: number) =>
     boughs

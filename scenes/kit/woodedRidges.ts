@@ -47,7 +47,7 @@ function createCanopy(canvas: Canvas, ground: Point[], treeHeight: number): Poin
   const { left, right, top } = getBox(ground);
   const random = createRandom(left + top);
   const scale = getDetailScale(canvas);
-  const spacing = Math.max(treeHeight * 0.5, MIN_TREE_SPACING / scale);
+  const spacing = Math.max(treeHeight * 0.5, Math.min(treeHeight, MIN_TREE_SPACING / scale));
   const canopy: Point[] = [];
   for (let x = left; x < right - spacing;) {
     // Two slow waves group the trees into taller and shorter stands.

@@ -13,7 +13,7 @@ import { drawLowerFall, drawUpperFall } from "./forest/waterfall";
 export const forest: Landscape = {
   materials: MATERIALS,
   horizonY: HORIZON_Y,
-  subject: { x: 800, y: 446, width: 400, height: 480 },
+  subject: { x: 800, y: 446, width: 400, height: 466 },
   draw(canvas) {
     drawMistyRidges(canvas);
     drawSunbeams(canvas);

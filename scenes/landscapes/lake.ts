@@ -3,7 +3,7 @@ import { drawGlitter } from "../kit/water";
 import type { Landscape } from "../landscape";
 import { drawCabin, drawCabinSmoke, drawJetty, drawMirroredLamplight } from "./lake/cabin";
 import { drawCanoe, drawDucks } from "./lake/life";
-import { FAR_SHORE_Y, HORIZON_Y, ISLET_Y, MATERIALS, POINT_Y } from "./lake/materials";
+import { FAR_SHORE_Y, HORIZON_Y, ISLET_Y, JETTY_Y, MATERIALS, POINT_Y } from "./lake/materials";
 import { drawFarRidge, drawHorn, drawSideRanges } from "./lake/mountains";
 import { drawNearBank } from "./lake/nearBank";
 import { drawFarShore, drawIslet, drawWoodedPoint } from "./lake/shores";
@@ -25,7 +25,7 @@ export const lake: Landscape = {
     drawIslet(createReflectionCanvas(canvas, ISLET_Y));
     drawWoodedPoint(nearReflection);
     drawCabin(nearReflection);
-    drawJetty(nearReflection);
+    drawJetty(createReflectionCanvas(canvas, JETTY_Y));
     drawWaterSurface(canvas);
     drawMirroredLamplight(canvas);
 

@@ -48,7 +48,7 @@ const FLOWER_PATCHES = [
 function drawWildflowers(canvas: Canvas): void {
   const random = createRandom("wildflowers");
   const blossoms = FLOWER_PATCHES.flatMap((patch) =>
-    scatterPositions(random, patch.x - 28, patch.x + 28, 7).map((x) =>
+    scatterPositions(random, patch.x - 28, patch.x + 28, 5).map((x) =>
       createDiamond(x, patch.y + random(-7, 7), random(1, 1.7)),
     ),
   );

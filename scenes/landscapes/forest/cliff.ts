@@ -70,6 +70,8 @@ const LOWER_WALL: RockWall = {
   ledges: [
     { x: 978, y: 731, width: 44, slope: -0.25 },
     { x: 1098, y: 728, width: 40, slope: 0.22 },
+    { x: 950, y: 810, width: 62, slope: -0.04 },
+    { x: 1122, y: 809, width: 66, slope: 0.04 },
   ],
   rock: wetRock,
 };
@@ -77,7 +79,7 @@ const LOWER_WALL: RockWall = {
 const RIM_FIRS: Fir[] = [
   { x: 960, y: 602, height: 44 },
   { x: 984, y: 598, height: 72 },
-  { x: 1008, y: 595, height: 52 },
+  { x: 1008, y: 595, height: 40 },
   { x: 1094, y: 588, height: 92 },
   { x: 1118, y: 592, height: 58 },
 ];

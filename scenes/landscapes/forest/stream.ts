@@ -3,6 +3,7 @@ import { smoothOutline } from "@/scenes/kit/edges";
 import { parseOutline, parseOutlines, transformOutline } from "@/scenes/kit/outline";
 import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
+import { snapOutline } from "@/scenes/kit/snap";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
@@ -19,16 +20,14 @@ const RIFFLES = `M968 829Q1030 828 1090 828Q1030 834 968 829 M1004 836Q1044 835 
 const BOULDERS: Rock[] = [
   { x: 520, y: 876, width: 74, height: 34, topWidth: 0.55 },
   { x: 572, y: 879, width: 30, height: 14, topWidth: 0.6 },
-  { x: 944, y: 834, width: 32, height: 15, topWidth: 0.6 },
-  { x: 1108, y: 838, width: 28, height: 13, topWidth: 0.6 },
+  { x: 1096, y: 829, width: 26, height: 13, topWidth: 0.6 },
   { x: 1006, y: 885, width: 18, height: 8, topWidth: 0.6 },
-  { x: 1056, y: 916, width: 26, height: 11, topWidth: 0.6 },
-  { x: 982, y: 922, width: 42, height: 23, topWidth: 0.55 },
+  { x: 1056, y: 916, width: 34, height: 16, topWidth: 0.6 },
   { x: 1480, y: 884, width: 60, height: 28, topWidth: 0.5 },
 ];
 
 export function drawStream(canvas: Canvas): void {
-  const stream = smoothOutline(parseOutline(STREAM));
+  const stream = snapOutline(canvas, smoothOutline(parseOutline(STREAM)));
   canvas.fill(transformOutline(stream, { y: -3.5 }), fir.shade);
   canvas.fill(
     stream,

@@ -15,7 +15,7 @@ const SPRUCES: Fir[] = [
   { x: 30, y: 990, height: 860 },
   { x: 214, y: 960, height: 500 },
   { x: 756, y: 956, height: 322 },
-  { x: 1250, y: 968, height: 220 },
+  { x: 1262, y: 968, height: 236 },
   { x: 1790, y: 966, height: 540 },
   { x: 1975, y: 990, height: 900 },
 ];

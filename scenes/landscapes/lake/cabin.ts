@@ -10,7 +10,7 @@ import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { logs, planks, roof, stone } = MATERIALS;
+const { logs, planks, roof, darkWood, stone } = MATERIALS;
 
 const BASE = { x: 1124, y: 783 };
 const LANTERN = { x: 976, y: 764 };
@@ -57,8 +57,8 @@ export function drawCabin(canvas: Canvas): void {
   canvas.fill(transformPath(STONEWORK, BASE), stone.mid);
   if (!canvas.isGlance) canvas.fill(transformPath(SHADOWS, BASE), createSolid(SLOTS.shadow, 0.32));
   canvas.fill(transformPath(TRIM, BASE), planks.lit);
-  canvas.fill(transformPath(DOOR, BASE), roof.mid);
-  drawWindows(canvas, transformPath(PANES, BASE), roof.shade);
+  canvas.fill(transformPath(DOOR, BASE), darkWood.mid);
+  drawWindows(canvas, transformPath(PANES, BASE), darkWood.shade);
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () =>
     drawGlow(canvas, { x: BASE.x - 14, y: BASE.y - 16, radius: 76, opacity: 0.55 }),
   );
@@ -70,7 +70,7 @@ export function drawCabinSmoke(canvas: Canvas): void {
 
 export function drawJetty(canvas: Canvas): void {
   canvas.fill(parseOutlines(DECK + LANTERN_GLASS), planks.lit);
-  canvas.fill(parseOutlines(DECK_FRAME), roof.mid);
+  canvas.fill(parseOutlines(DECK_FRAME), darkWood.mid);
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () => {
     if (!canvas.isGlance) drawGlow(canvas, { ...LANTERN, radius: 34, opacity: 0.7 });
     canvas.fill(parseOutlines(LANTERN_GLASS), SLOTS.lampCore);
@@ -86,7 +86,7 @@ export function drawMirroredLamplight(canvas: Canvas): void {
     { x: LANTERN.x, width: 13 },
   ];
   const glints = columns.flatMap(({ x, width }) =>
-    scatterPositions(random, 812, 876, canvas.isGlance ? 5 : 8).map((y) =>
+    scatterPositions(random, 812, 876, 6).map((y) =>
       createLens(x + random(-4, 4), y, width * random(0.6, 1.3), 1.8),
     ),
   );

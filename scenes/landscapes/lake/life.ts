@@ -6,7 +6,7 @@ import { createSolid } from "@/scenes/kit/paint";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 
-const { redPaint, jacket, planks, roof, feathers, nearFir, logs } = MATERIALS;
+const { redPaint, jacket, planks, darkWood, feathers, henFeathers, nearFir, logs } = MATERIALS;
 
 // Drawn heading right, around the middle of the water line.
 const HULL = "M-33 0Q-41-4-38-13Q-30-7.5 0-7.5Q30-7.5 38-13Q41-4 33 0Q0 2-33 0";
@@ -36,30 +36,35 @@ export function drawCanoe(canvas: Canvas): void {
     canvas.fill(transformPath(TORSO, position), jacket.lit);
     canvas.fill(transformPath(HULL, position), redPaint.lit);
     canvas.fill(transformPath(GUNWALE_AND_FACE, position), planks.lit);
-    canvas.fill(transformPath(HAT_AND_PACK, position), roof.mid);
+    canvas.fill(transformPath(HAT_AND_PACK, position), darkWood.mid);
     if (!canvas.isGlance)
       canvas.fill(transformPath(CANOE_WAKE, position), createSolid(SLOTS.foam, 0.7));
   });
   const hand = { x: position.x - 3.5, y: position.y - 19 };
   const stroke = createSwayMotion({ rotationDeg: -42 }, 3400);
   canvas.addLayer({ pivot: hand, opacities: LIFE_OPACITIES, motions: [crossing, stroke] }, () =>
-    canvas.fill(transformPath(PADDLE, hand), roof.mid),
+    canvas.fill(transformPath(PADDLE, hand), darkWood.mid),
   );
 }
 
 export function drawDucks(canvas: Canvas): void {
   if (canvas.isGlance) return;
-  const ducks = [
-    { x: 1026, y: 898, scale: 0.92 },
-    { x: 1056, y: 889, scale: 0.8 },
-    { x: 1074, y: 904, scale: 0.88 },
+  const drake = { x: 1030, y: 900, scale: 0.95 };
+  const hens = [
+    { x: 1058, y: 891, scale: 0.82 },
+    { x: 1080, y: 903, scale: 0.72 },
   ];
-  const createParts = (path: string) => ducks.flatMap((duck) => transformPath(path, duck));
+  const wakes = [drake, ...hens].flatMap((duck) => transformPath(DUCK_WAKE, duck));
+  const henBodies = hens.flatMap((hen) => transformPath(DUCK_BODY + DUCK_HEAD, hen));
   const motions = [createCrossingMotion(50, -30, 80_000)];
   canvas.addLayer({ opacities: LIFE_OPACITIES, motions }, () => {
-    canvas.fill(createParts(DUCK_WAKE), createSolid(SLOTS.foam, 0.6));
-    canvas.fill(createParts(DUCK_BODY), feathers.lit);
-    canvas.fill(createParts(DUCK_WING), logs.shade);
-    canvas.fill(createParts(DUCK_HEAD), nearFir.lit);
+    canvas.fill(wakes, createSolid(SLOTS.foam, 0.6));
+    canvas.fill(henBodies, henFeathers.lit);
+    canvas.fill(transformPath(DUCK_BODY, drake), feathers.lit);
+    canvas.fill(
+      [drake, ...hens].flatMap((duck) => transformPath(DUCK_WING, duck)),
+      logs.shade,
+    );
+    canvas.fill(transformPath(DUCK_HEAD, drake), nearFir.lit);
   });
 }

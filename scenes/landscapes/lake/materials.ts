@@ -6,6 +6,7 @@ export const HORIZON_Y = 628;
 export const FAR_SHORE_Y = 712;
 export const ISLET_Y = 764;
 export const POINT_Y = 796;
+export const JETTY_Y = 801;
 
 export const MATERIALS = defineMaterials({
   farRange: { color: "#6682b0", depth: 0.68 },
@@ -21,10 +22,12 @@ export const MATERIALS = defineMaterials({
   stone: { color: "#9c9794", depth: 0.06 },
   logs: { color: "#cf7540", depth: 0.03 },
   planks: { color: "#f0d2a0", depth: 0.03 },
-  roof: { color: "#4d4652", depth: 0.03 },
+  roof: { color: "#4d4652", depth: 0.03, collectsSnow: true },
+  darkWood: { color: "#4d4652", depth: 0.03 },
   redPaint: { color: "#dc4a34", depth: 0.02 },
   jacket: { color: "#f7c244", depth: 0.02 },
   feathers: { color: "#f2e8da", depth: 0.02 },
+  henFeathers: { color: "#b88c5c", depth: 0.02 },
   nearStone: { color: "#4c5660", depth: 0 },
   nearFir: { color: "#1f4c42", depth: 0 },
   bank: { color: "#16342f", depth: 0 },

@@ -26,7 +26,6 @@ const SPRUCES: Fir[] = [
 const BOULDERS: Rock[] = [
   { x: 400, y: 964, width: 90, height: 38, topWidth: 0.45 },
   { x: 846, y: 950, width: 84, height: 44, topWidth: 0.45, lean: -0.08 },
-  { x: 908, y: 962, width: 46, height: 24, topWidth: 0.4 },
   { x: 1620, y: 968, width: 110, height: 46, topWidth: 0.45 },
 ];
 
@@ -58,6 +57,7 @@ function createCattails({ x, y, height }: Tuft): Outline[] {
 export function drawNearBank(canvas: Canvas): void {
   drawRocks(canvas, BOULDERS, nearStone);
   drawSpruces(canvas, SPRUCES, nearFir);
+  if (canvas.isGlance) return;
   canvas.fill(
     [
       createGrassyBank(canvas, CREST, 13),

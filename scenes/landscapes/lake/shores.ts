@@ -38,7 +38,7 @@ const POINT_ROCKS: Rock[] = [
 export function drawFarShore(canvas: Canvas): void {
   drawWoodedRidge(canvas, {
     crest: VALLEY_SIDES,
-    treeHeight: 8,
+    treeHeight: 9,
     slot: farWoods.mid,
     fadeY: 650,
     baseSlot: farRange.mid,

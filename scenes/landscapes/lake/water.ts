@@ -10,9 +10,9 @@ import { getFraction, lerp } from "@/utils/math";
 import { FAR_SHORE_Y } from "./materials";
 
 /** Beyond this line the ripples are too small to see. */
-const RIPPLE_START_Y = 830;
+const RIPPLE_START_Y = 814;
 // In points.
-const RIPPLE_SPACING = 3;
+const RIPPLE_SPACING = 4;
 
 /** Pale streaks where a breeze ruffles the water. */
 const WIND_STREAKS = [
@@ -54,8 +54,8 @@ function rippleOutline(outline: Outline, spacing: number): Outline {
     ])
     .map((point) => {
       if (point.y < RIPPLE_START_Y) return point;
-      const amplitude = lerp(1.2, 4.5, getFraction(point.y, RIPPLE_START_Y, 920));
-      return { ...point, x: point.x + amplitude * Math.sin((point.y / spacing) * 2.3) };
+      const amplitude = lerp(1, 4.5, getFraction(point.y, RIPPLE_START_Y, 920));
+      return { ...point, x: point.x + amplitude * Math.sin((point.y / spacing) * 2.6) };
     });
 }
 

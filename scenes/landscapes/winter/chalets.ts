@@ -87,8 +87,9 @@ function drawChalets(canvas: Canvas, chalets: Chalet[]): void {
 
 export function drawUpperChalets(canvas: Canvas): void {
   drawChalets(canvas, UPPER_CHALETS);
+  if (canvas.isGlance) return;
   drawSmoke(canvas, { x: 917, y: 685 }, 58);
-  if (!canvas.isGlance) drawSmoke(canvas, { x: 1096, y: 690 }, 68);
+  drawSmoke(canvas, { x: 1096, y: 690 }, 68);
 }
 
 export function drawLowerChalets(canvas: Canvas): void {

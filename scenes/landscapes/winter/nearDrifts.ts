@@ -20,7 +20,7 @@ const SPRUCES: Fir[] = [
   { x: 50, y: 950, height: 480 },
   { x: 236, y: 956, height: 270 },
   { x: 758, y: 956, height: 306 },
-  { x: 1244, y: 962, height: 150 },
+  { x: 1268, y: 968, height: 200 },
   { x: 1746, y: 960, height: 280 },
   { x: 1940, y: 950, height: 486 },
 ];

@@ -3,7 +3,12 @@ import { LAMP_OPACITIES } from "@/scenes/kit/bindings";
 import { smoothOutline } from "@/scenes/kit/edges";
 import { createGrass, type Tuft } from "@/scenes/kit/grass";
 import { parseOutline, parseOutlines, transformOutline } from "@/scenes/kit/outline";
-import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import {
+  createFadeStops,
+  createLinearGradient,
+  createSolid,
+  createVerticalGradient,
+} from "@/scenes/kit/paint";
 import { createStroke } from "@/scenes/kit/primitives";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
@@ -23,6 +28,9 @@ const MIRRORED_HOUSES =
 const MIRRORED_WINDOWS =
   "M1034 821 1055 820 1053 876 1036 876 M1068 820 1076 820 1075 866 1069 866 M1090 820 1098 820 1097 866 1091 866 M1152 823 1167 822 1165 870 1154 870";
 
+/** Diagonal bands of frost, from left to right. */
+const SHEEN_OPACITIES = [0.4, 0.3, 0.62, 0.26, 0.22, 0.52, 0.26, 0.4];
+
 const REEDS: Tuft[] = [
   { x: 938, y: 864, height: 26, bladeCount: 5 },
   { x: 953, y: 868, height: 16, bladeCount: 4 },
@@ -36,7 +44,14 @@ export function drawPond(canvas: Canvas): void {
     pond,
     createVerticalGradient(796, 900, [SLOTS.skyLower, SLOTS.waterMiddle, SLOTS.skyUpper]),
   );
-  canvas.fill(pond, createSolid(SLOTS.foam, 0.2));
+  canvas.fill(
+    pond,
+    createLinearGradient(
+      { x: 1040, y: 750 },
+      { x: 1230, y: 960 },
+      createFadeStops(SLOTS.foam, SHEEN_OPACITIES),
+    ),
+  );
   canvas.fill(
     parseOutlines(MIRRORED_HOUSES),
     createVerticalGradient(818, 872, createFadeStops(ice.shade, [0.4, 0])),
@@ -52,7 +67,7 @@ export function drawPond(canvas: Canvas): void {
       ...parseOutlines(BLOWN_SNOW),
       ...parseOutlines(SKATE_MARKS).map((mark) => createStroke(mark, 0.5, 1.3)),
     ],
-    createSolid(SLOTS.foam, 0.55),
+    createSolid(SLOTS.foam, 0.7),
   );
   if (!canvas.isGlance) canvas.fill(createGrass(canvas, REEDS), timber.shade);
 }
