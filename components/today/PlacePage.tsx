@@ -42,6 +42,7 @@ export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
           width={size.width}
           height={size.height}
           textRegion={layout.region}
+          isTextHidden={!isOverlayShown}
           isAnimated={isAnimated}
         />
       </View>
