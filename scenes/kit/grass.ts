@@ -42,7 +42,7 @@ export function createGrass(canvas: Canvas, tufts: Tuft[]): Outline[] {
 export function createGrassyBank(canvas: Canvas, crest: string, bladeHeight: number): Outline {
   const ground = flattenLine(parseOutline(crest));
   const random = createRandom(crest);
-  const bladeCount = Math.round(getDetailScale(canvas) * 560);
+  const bladeCount = Math.round(getDetailScale(canvas) * 480);
   const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, bladeCount).flatMap((x) => {
     const y = getLineY(ground, x);
     // The wave groups the blades into clumps.
