@@ -5,12 +5,15 @@ type LazyScreens = typeof import("./lazyScreens");
 // Long enough for Today to paint first.
 const PRELOAD_DELAY_MS = 1000;
 
-let pendingImport: Promise<LazyScreens> | null = null;
-let loadedScreens: LazyScreens | null = null;
+let screensPromise: Promise<LazyScreens> | null = null;
 
 function importScreens(): Promise<LazyScreens> {
-  pendingImport ??= import("./lazyScreens").then((screens) => (loadedScreens = screens));
-  return pendingImport;
+  if (screensPromise) return screensPromise;
+  const promise = Promise.resolve(import("./lazyScreens"));
+  // `use` reads these two fields to unwrap a settled promise without suspending.
+  void promise.then((value) => void Object.assign(promise, { status: "fulfilled", value }));
+  screensPromise = promise;
+  return promise;
 }
 
 /**
@@ -18,7 +21,7 @@ function importScreens(): Promise<LazyScreens> {
  * a preload, which would show React's fallback for at least 300 ms.
  */
 export function useLazyScreens(): LazyScreens {
-  return loadedScreens ?? use(importScreens());
+  return use(importScreens());
 }
 
 export function usePreloadLazyScreens(): void {
