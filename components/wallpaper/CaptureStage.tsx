@@ -37,7 +37,12 @@ export function CaptureStage({ design, onReady }: CaptureStageProps) {
 
   // Without `collapsable={false}`, a view that only lays out its children has no native view.
   return (
-    <View aria-hidden style={styles.stage} onLayout={() => setHasLayout(true)}>
+    <View
+      aria-hidden
+      testID="capture-stage"
+      style={styles.stage}
+      onLayout={() => setHasLayout(true)}
+    >
       <View ref={dayRef} collapsable={false} style={[styles.image, size]}>
         <WallpaperImage design={design} variant="day" {...size} />
       </View>

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { usePreference } from "@/contexts/usePreferences";
 import { ErrorMessage } from "../forms/ErrorMessage";
 import { OpenSettingsButton } from "../OpenSettingsButton";
-import { PurchaseSection } from "../purchase/PurchaseSection";
 import { TextButton } from "../TextButton";
 import { SPACING } from "../theme";
 import type { SaveError, SaveState } from "./useWallpaperSave";
 
 const ERROR_MESSAGES: Record<SaveError, string> = {
   permissionDenied:
-    "Ebbsky isn’t allowed to add photos. Allow it in your device’s Settings, then save again. Ebbsky only adds images and never sees your library.",
+    "Ebbsky isn’t allowed to add photos. Allow that in Settings, then save again. It never sees your library.",
   failed: "Couldn’t save the images. Free some space, then try again.",
   partlySaved:
     "Couldn’t finish saving the pair. What reached Photos stays there. Free some space, then try again.",
@@ -21,9 +19,6 @@ interface SaveControlsProps {
 }
 
 export function SaveControls({ saveState, onSave }: SaveControlsProps) {
-  const isPurchased = usePreference("purchased");
-  if (!isPurchased) return <PurchaseSection />;
-
   const error = saveState.status === "error" ? saveState.error : null;
   const isSaving = saveState.status === "requestingPermission" || saveState.status === "capturing";
   return (
@@ -41,5 +36,5 @@ export function SaveControls({ saveState, onSave }: SaveControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm },
+  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

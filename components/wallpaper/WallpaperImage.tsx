@@ -12,7 +12,7 @@ import type { WallpaperDesign } from "./useWallpaperDesign";
 import { getDateRegion, getWallpaperFrame } from "./wallpaperLayout";
 import { formatLongDate } from "./wallpaperText";
 
-const DATE_FONT_SIZE = 16;
+const DATE_FONT_SIZE = 20;
 
 interface WallpaperImageProps extends Size {
   design: WallpaperDesign;
@@ -26,9 +26,11 @@ export const WallpaperImage = memo(function WallpaperImage(props: WallpaperImage
   const moment = design.moments[variant];
   const frame = getWallpaperFrame(design.sizePx, design.hasDate);
   const scale = height / frame.height;
-  const dateRegion = getDateRegion(frame.width);
+  const dateRegion = getDateRegion(frame);
   const dateStyle = {
+    left: dateRegion.x * scale,
     top: dateRegion.y * scale,
+    width: dateRegion.width * scale,
     lineHeight: dateRegion.height * scale,
     fontSize: DATE_FONT_SIZE * scale,
   };
@@ -52,5 +54,5 @@ export const WallpaperImage = memo(function WallpaperImage(props: WallpaperImage
 });
 
 const styles = StyleSheet.create({
-  date: { position: "absolute", left: 0, right: 0, textAlign: "center" },
+  date: { position: "absolute", textAlign: "center" },
 });

@@ -1,7 +1,9 @@
 import { router, useNavigation } from "expo-router";
 import type { Place } from "@/almanac/places/place";
 import { SCENE_NAMES } from "@/almanac/sceneId";
+import { usePreference } from "@/contexts/usePreferences";
 import { FormScreen } from "../forms/FormScreen";
+import { PurchaseSection } from "../purchase/PurchaseSection";
 import { CaptureStage } from "./CaptureStage";
 import { ImagePair } from "./ImagePair";
 import { SaveControls } from "./SaveControls";
@@ -14,6 +16,7 @@ import { STUDIO_TITLE } from "./wallpaperText";
 
 export function WallpaperStudio({ activePlace }: { activePlace: Place }) {
   const navigation = useNavigation();
+  const isPurchased = usePreference("purchased");
   const { design, updateChoices } = useWallpaperDesign(activePlace);
   const { saveState, startSave, finishSave } = useWallpaperSave((wallpaperId) => {
     if (navigation.isFocused()) router.navigate(`/wallpapers/${wallpaperId}`);
@@ -27,7 +30,12 @@ export function WallpaperStudio({ activePlace }: { activePlace: Place }) {
           onReady={(views) => finishSave(saveState.design, views)}
         />
       )}
-      <FormScreen title={STUDIO_TITLE}>
+      <FormScreen
+        title={STUDIO_TITLE}
+        footer={
+          isPurchased && <SaveControls saveState={saveState} onSave={() => startSave(design)} />
+        }
+      >
         <ImagePair
           aspectRatio={design.sizePx.width / design.sizePx.height}
           sceneName={SCENE_NAMES[design.sceneId]}
@@ -36,7 +44,7 @@ export function WallpaperStudio({ activePlace }: { activePlace: Place }) {
           )}
         />
         <WallpaperOptions design={design} onChange={updateChoices} />
-        <SaveControls saveState={saveState} onSave={() => startSave(design)} />
+        {!isPurchased && <PurchaseSection />}
         <SavedWallpaperList />
       </FormScreen>
     </>

@@ -16,8 +16,10 @@ const MIN_TABLET_WIDTH = 600;
 /** Every image is composed at this height and then scaled, so the preview matches the file. */
 const FRAME_HEIGHT = 844;
 
-const CLOCK_BOTTOM = 250;
-const DATE_REGION = { y: 760, width: 170, height: 22 };
+/** The Lock Screen's clock and the row of widgets below it end here. */
+const CLOCK_BOTTOM = 290;
+const DATE_SIZE = { width: 240, height: 26 };
+const CORNER_MARGIN = 64;
 
 /** `screen` is in points. A phone's wallpaper is upright even while the phone is on its side. */
 export function getImageSizePx(
@@ -31,16 +33,20 @@ export function getImageSizePx(
   return isRotatedPhone ? { width: height, height: width } : { width, height };
 }
 
-/** The date lies between the two shortcut buttons at the bottom of the Lock Screen. */
-export function getDateRegion(frameWidth: number): Rect {
-  return { ...DATE_REGION, x: (frameWidth - DATE_REGION.width) / 2 };
+/** The date is below the clock in an upright frame, and in the top left corner of a wide one. */
+export function getDateRegion({ width, height }: Size): Rect {
+  return width < height
+    ? { ...DATE_SIZE, x: (width - DATE_SIZE.width) / 2, y: CLOCK_BOTTOM }
+    : { ...DATE_SIZE, x: CORNER_MARGIN, y: CORNER_MARGIN };
 }
 
-/** An upright frame keeps the subject, the sun and the moon below the Lock Screen's clock. */
+/** The frame keeps the subject, the sun and the moon clear of the clock and of the date. */
 export function getWallpaperFrame(sizePx: Size, hasDate: boolean): Frame {
-  const width = (FRAME_HEIGHT * sizePx.width) / sizePx.height;
-  const textRegions: Rect[] = [];
-  if (width < FRAME_HEIGHT) textRegions.push({ x: 0, y: 0, width, height: CLOCK_BOTTOM });
-  if (hasDate) textRegions.push(getDateRegion(width));
-  return { width, height: FRAME_HEIGHT, detail: "full", textRegions };
+  const size = { width: (FRAME_HEIGHT * sizePx.width) / sizePx.height, height: FRAME_HEIGHT };
+  if (size.width >= size.height) {
+    return { ...size, detail: "full", textRegions: hasDate ? [getDateRegion(size)] : [] };
+  }
+  const headerHeight = hasDate ? CLOCK_BOTTOM + DATE_SIZE.height : CLOCK_BOTTOM;
+  const header = { x: 0, y: 0, width: size.width, height: headerHeight };
+  return { ...size, detail: "full", textRegions: [header] };
 }

@@ -31,7 +31,9 @@ export function WidgetForm({ config, onChange, children }: WidgetFormProps) {
 
   return (
     <>
-      <WidgetPreview key={config.family} {...config} />
+      <View style={styles.figure}>
+        <WidgetPreview key={config.family} {...config} />
+      </View>
       <View style={styles.fields}>
         <SelectField
           label="Place"
@@ -68,5 +70,5 @@ export function WidgetForm({ config, onChange, children }: WidgetFormProps) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
-  figure: { gap: SPACING.sm },
+  figure: { alignItems: "center", gap: SPACING.sm },
 });

@@ -16,7 +16,7 @@ const TITLE = "Widget setup";
 const STEPS = [
   "Touch and hold the Home Screen, the Today View, the Lock Screen or StandBy.",
   "Tap Edit, Customize or +, then add a widget from Ebbsky.",
-  "While still editing, tap the widget and choose one that you set up here.",
+  "While still editing, tap the widget, then Show, and choose one that you set up here.",
 ];
 
 export function WidgetSetupScreen() {

@@ -1,0 +1,136 @@
+import { WIDGET_FAMILIES } from "@/almanac/widgetConfig";
+import { selectWidget } from "@/glance/reader/selection";
+import { readPublishedDocument } from "@/test/support/browser/glanceDocument";
+import { selectOption } from "@/test/support/browser/selectOption";
+import { resolveSurface } from "@/test/support/glance";
+import { DENVER, NEWPORT, TOKYO } from "@/test/support/seedPlaces";
+import { expect, test } from "./fixtures";
+
+const DENVER_WIDGET = {
+  id: "denver-widget",
+  family: "small",
+  placeId: DENVER.id,
+  sceneId: "follow",
+  createdAt: "2027-01-01T00:00:00.000Z",
+};
+const SEED = { places: [NEWPORT, DENVER], widgetConfigs: [DENVER_WIDGET] };
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+const getPreview = (page, family) =>
+  page.getByTestId(`widget-preview-${family}`).filter({ visible: true });
+
+async function readPublishedWidgets(page) {
+  return (await readPublishedDocument(page))?.widgets;
+}
+
+/** Returns the texts that the native widget would display for `DENVER_WIDGET`. */
+async function readPublishedTexts(page) {
+  const document = await readPublishedDocument(page);
+  const now = await page.evaluate(() => Date.now());
+  return resolveSurface("widget.small", document, now, selectWidget(document, DENVER_WIDGET.id))
+    .texts;
+}
+
+async function openWidgetSetup(page) {
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByText("Widget setup").click();
+}
+
+test("acceptance 9: a widget whose place is deleted shows the app's place", async ({
+  page,
+  app,
+}) => {
+  const places = [TOKYO, NEWPORT, DENVER];
+  await app.open("/places", { ...SEED, places, preferences: { activePlaceId: NEWPORT.id } });
+  await expect.poll(() => readPublishedTexts(page)).toContain("Denver");
+
+  await page.getByText("Denver", { exact: true }).click();
+  await getButton(page, "Delete place").click();
+  await getButton(page, "Delete").click();
+
+  await expect.poll(() => readPublishedTexts(page)).toContain("Newport");
+  expect(await readPublishedWidgets(page)).toMatchObject([{ name: "Follow app", placeId: null }]);
+  await openWidgetSetup(page);
+  await expect(getPreview(page, "small")).toContainText("Newport");
+});
+
+test("acceptance 11: switching to °F changes the widgets", async ({ page, app, backend }) => {
+  await backend.update({ weatherKit: { tempC: 22 } });
+  await app.open("/settings", { ...SEED, preferences: { tempUnit: "C" } });
+  await expect.poll(() => readPublishedTexts(page)).toContain("22°");
+
+  await page.getByText("Units and time").click();
+  await page.getByText("°F", { exact: true }).click();
+  await getButton(page, "Back").click();
+
+  await expect.poll(() => readPublishedTexts(page)).toContain("72°");
+  await openWidgetSetup(page);
+  await expect(getPreview(page, "small")).toContainText("72°");
+});
+
+test("an added widget is listed and published", async ({ page, app }) => {
+  await app.open("/widgets", { places: [NEWPORT, DENVER] });
+  await getButton(page, "Add widget").click();
+  await selectOption(page, "Place", "Denver");
+  await selectOption(page, "Scene", "Desert");
+  await selectOption(page, "Size", "Large");
+  await getButton(page, "Save widget").click();
+
+  await expect(getButton(page, "Edit Denver · Desert, Large")).toBeVisible();
+  await expect
+    .poll(() => readPublishedWidgets(page))
+    .toMatchObject([{ name: "Denver · Desert", placeId: DENVER.id, sceneId: "desert" }]);
+});
+
+test("leaving a new widget unsaved adds nothing", async ({ page, app }) => {
+  await app.open("/widgets", SEED);
+  await getButton(page, "Add widget").click();
+  await expect(getButton(page, "Save widget")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(page.getByRole("button", { name: /^Edit / })).toHaveCount(1);
+});
+
+test("an edit outlasts a restart", async ({ page, app }) => {
+  await app.open("/widgets", SEED);
+  await getButton(page, "Edit Denver, Small").click();
+  await selectOption(page, "Place", "Follow app");
+  await expect(getPreview(page, "small")).toContainText("Newport");
+
+  await app.open("/widgets");
+  await expect(getButton(page, "Edit Follow app, Small")).toBeVisible();
+});
+
+test("the editor previews every size", async ({ page, app, backend }) => {
+  await backend.update({ weatherKit: { tempC: 22 } });
+  await app.open(`/widgets/${DENVER_WIDGET.id}`, SEED);
+  for (const family of WIDGET_FAMILIES) await expect(getPreview(page, family)).toContainText("72°");
+});
+
+test("a deleted widget leaves the list and the published document", async ({ page, app }) => {
+  await app.open("/widgets", SEED);
+  await expect.poll(() => readPublishedWidgets(page)).toMatchObject([{ name: "Denver" }]);
+  await getButton(page, "Edit Denver, Small").click();
+  await getButton(page, "Delete widget").click();
+  await getButton(page, "Delete").click();
+
+  await expect(page.getByText("Widgets follow the app’s place and scene.")).toBeVisible();
+  await expect.poll(() => readPublishedWidgets(page)).toEqual([]);
+});
+
+test("a link to an unknown widget opens the list", async ({ page, app }) => {
+  await app.open("/widgets/unknown", SEED);
+  await expect(getButton(page, "Edit Denver, Small")).toBeVisible();
+});
+
+test("a locked widget can be previewed", async ({ page, app }) => {
+  await app.open("/widgets", { ...SEED, preferences: { purchased: false } });
+  await expect(page.getByText("Widgets are locked.")).toBeVisible();
+  await expect(getPreview(page, "small")).toContainText("Denver");
+});
+
+test("a purchase unlocks the published widgets", async ({ page, app }) => {
+  await app.open("/widgets", { ...SEED, preferences: { purchased: false } });
+  await expect.poll(async () => (await readPublishedDocument(page))?.isPurchased).toBe(false);
+  await getButton(page, "Unlock for $4.99").click();
+  await expect.poll(() => readPublishedTexts(page)).toContain("Denver");
+});
