@@ -1,4 +1,5 @@
 // NOAA's stations and predictions, in its wire format, computed offline by Neaps.
+import type { Station } from "@neaps/tide-predictor";
 import { toZonedDateTime } from "@/utils/time";
 
 export interface PredictionRequest {
@@ -44,7 +45,8 @@ export async function listPredictionRows(request: PredictionRequest): Promise<ob
   const station = stationsById.get(STATION_ID_PREFIX + stationId);
   if (!station || !(datum in station.datums)) return [];
 
-  const predictor = createPredictor(station);
+  // The predictor's type requires descriptive fields that the database leaves optional.
+  const predictor = createPredictor(station as Station);
   if (request.isExtremes) {
     const { extremes } = predictor.getExtremesPrediction({ start, end, datum });
     return extremes.map((extreme) => ({ ...formatRow(extreme), type: extreme.high ? "H" : "L" }));
