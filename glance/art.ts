@@ -21,39 +21,11 @@ export interface GlancePalette {
 
 /** Each text region covers the text that the crop's layouts put there. */
 export const SCENE_FRAMES = {
-  watch: {
-    width: 162,
-    height: 197,
-    textRegions: [
-      { x: 0, y: 0, width: 162, height: 88 },
-      { x: 0, y: 154, width: 162, height: 43 },
-    ],
-  },
-  smartStack: { width: 152, height: 70, textRegions: [{ x: 0, y: 0, width: 96, height: 70 }] },
-  small: {
-    width: 158,
-    height: 158,
-    textRegions: [
-      { x: 0, y: 0, width: 100, height: 72 },
-      { x: 0, y: 126, width: 158, height: 32 },
-    ],
-  },
-  medium: {
-    width: 338,
-    height: 158,
-    textRegions: [
-      { x: 0, y: 0, width: 150, height: 94 },
-      { x: 0, y: 128, width: 338, height: 30 },
-    ],
-  },
-  large: {
-    width: 338,
-    height: 240,
-    textRegions: [
-      { x: 0, y: 0, width: 160, height: 112 },
-      { x: 0, y: 210, width: 338, height: 30 },
-    ],
-  },
+  watch: { width: 162, height: 197, textRegions: [{ x: 0, y: 0, width: 162, height: 87 }] },
+  smartStack: { width: 58, height: 70 },
+  small: { width: 158, height: 158, textRegions: [{ x: 0, y: 0, width: 158, height: 78 }] },
+  medium: { width: 338, height: 158, textRegions: [{ x: 0, y: 0, width: 136, height: 122 }] },
+  large: { width: 338, height: 262, textRegions: [{ x: 0, y: 0, width: 338, height: 102 }] },
 } satisfies Record<string, Omit<Frame, "detail">>;
 
 const MOON_DRAWING = buildMoonDrawing(100);

@@ -14,7 +14,7 @@ export type Alignment = "start" | "center" | "end";
 /** What a tap does in the watch app. */
 export type GlanceAction = "pickPlace" | "toggleCrown";
 
-/** Applied in this order: frame, padding, opacity, accent, label, action. */
+/** Applied in this order: frame, padding, accent, label, action. */
 export interface Modifiers {
   width?: number;
   height?: number;
@@ -25,7 +25,6 @@ export interface Modifiers {
   align?: Alignment;
   /** Top, right, bottom, left. */
   padding?: [number, number, number, number];
-  opacity?: number;
   /** Takes the accent color on a tinted watch face. */
   isAccent?: boolean;
   /** Makes the node one VoiceOver element. Dropped when it names an absent value. */

@@ -2,6 +2,7 @@
 import type { ConditionKind } from "@/almanac/weather/conditions";
 
 export const SYMBOLS = {
+  wind: "wind",
   humidity: "humidity",
   precipitation: "umbrella",
   sunrise: "sunrise",

@@ -6,8 +6,12 @@ import { useLayoutSize, type Size } from "@/components/useLayoutSize";
 export function MeasuredView({ children }: { children: (size: Size) => ReactNode }) {
   const { size, handleLayout } = useLayoutSize({ width: 0, height: 0 });
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill} onLayout={handleLayout}>
-      {size.width > 0 && children(size)}
+    <View aria-hidden style={styles.frame} onLayout={handleLayout}>
+      <View style={StyleSheet.absoluteFill}>{size.width > 0 && children(size)}</View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, alignSelf: "stretch", pointerEvents: "none" },
+});

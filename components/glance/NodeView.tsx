@@ -1,15 +1,14 @@
 import { use } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
-import { DrawingView } from "@/components/scene/DrawingView";
-import { getGlanceDrawing, getGlancePalette, type ArtId } from "@/glance/art";
 import { MIN_TEXT_SCALE, type GlanceAction, type ResolvedNode } from "@/glance/layout";
+import { ArtView } from "./ArtView";
+import { FontStylesContext } from "./FontStylesContext";
 import { GaugeView } from "./GaugeView";
 import { GradientView } from "./GradientView";
 import { MeasuredView } from "./MeasuredView";
 import { getMainAxis, getNodeStyle, type Axis } from "./nodeStyle";
 import { PlotView } from "./PlotView";
 import { SymbolView } from "./SymbolView";
-import { FontStylesContext } from "./FontStylesContext";
 
 // The line height of the system font, as a multiple of its size.
 const LINE_HEIGHT_RATIO = 1.19;
@@ -102,19 +101,8 @@ function NodeContent({ node, ...options }: RenderOptions & { node: ResolvedNode 
       return (
         <MeasuredView>{(size) => <PlotView node={node} scale={scale} {...size} />}</MeasuredView>
       );
-    case "drawing": {
-      const artId = node.artId as ArtId;
-      const drawing = getGlanceDrawing(artId, node.crop);
-      const palette = getGlancePalette(artId, node.paletteKey);
-      const numbers = { ...node.numbers, ...palette.numbers };
-      return (
-        <MeasuredView>
-          {(size) => (
-            <DrawingView drawing={drawing} palette={palette.colors} numbers={numbers} {...size} />
-          )}
-        </MeasuredView>
-      );
-    }
+    case "drawing":
+      return <MeasuredView>{(size) => <ArtView node={node} {...size} />}</MeasuredView>;
   }
 }
 

@@ -43,7 +43,6 @@ export function getNodeStyle(node: ResolvedNode, parentAxis: Axis, scale: number
     paddingRight: right * scale,
     paddingBottom: bottom * scale,
     paddingLeft: left * scale,
-    opacity: node.opacity,
     flexGrow: isExpanding(node, parentAxis, parentAxis) ? 1 : 0,
     flexShrink: canShrink ? 1 : 0,
     alignSelf: isExpanding(node, crossAxis, parentAxis) ? "stretch" : "auto",

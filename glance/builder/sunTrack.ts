@@ -1,7 +1,6 @@
 import { describeSunTimes, formatEventTime } from "@/almanac/labels";
-import { getSunState } from "@/almanac/sky/sun";
+import { getSunState, isSunUp } from "@/almanac/sky/sun";
 import { getDisplayedSunTimes } from "@/almanac/sky/sunTimes";
-import type { Coordinates } from "@/utils/coordinates";
 import { DAY_MS } from "@/utils/time";
 import type { SpanTrack } from "../document";
 import { SYMBOLS } from "../symbols";
@@ -11,33 +10,34 @@ import { buildSpanTrack, type SpanValues } from "./tracks";
 
 const SUN_EVENT_NAMES = { sunrise: "Sunrise", sunset: "Sunset" };
 
-// The geometric elevation of the sun's center at sunrise and sunset.
-const SUNRISE_ELEVATION_DEG = -0.833;
-
-export function isSunUp(coordinates: Coordinates, instant: number): boolean {
-  return getSunState(coordinates, instant).elevationDeg > SUNRISE_ELEVATION_DEG;
+function toLabelRows(labels: string[]) {
+  return labels.map((sunLabel) => ({ sunLabel }));
 }
 
 function getSunValues(context: BuildContext, instant: number): SpanValues {
   const { place, formatOptions, sunEvents } = context;
-  const labels = describeSunTimes(getDisplayedSunTimes(place, instant), instant, formatOptions);
-  const sunLabels = labels.map((sunLabel) => ({ sunLabel }));
+  const sunTimes = getDisplayedSunTimes(place, instant);
+  const labels = describeSunTimes(sunTimes, instant, formatOptions);
 
   const nextEvent = sunEvents.find(({ time }) => time > instant && time < instant + DAY_MS);
   if (!nextEvent) {
-    const isUp = isSunUp(place, instant + DAY_MS / 2);
+    const isPolarDay = isSunUp(getSunState(place, instant + DAY_MS / 2));
     return {
-      sunLabels,
+      sunLabels: toLabelRows(labels),
       sunSummary: labels.at(-1),
-      sunSymbol: isUp ? SYMBOLS.sun : SYMBOLS.night,
-      sunEventName: SUN_EVENT_NAMES[isUp ? "sunset" : "sunrise"],
+      sunSymbol: isPolarDay ? SYMBOLS.sun : SYMBOLS.night,
+      sunEventName: SUN_EVENT_NAMES[isPolarDay ? "sunset" : "sunrise"],
       sunEventClock: "None",
     };
   }
+
   const time = formatEventTime(nextEvent.time, formatOptions);
+  const sunSummary = `${SUN_EVENT_NAMES[nextEvent.type]} ${time}`;
+  const isAfterSunset = sunTimes.sunset !== null && sunTimes.sunset <= instant;
   return {
-    sunLabels,
-    sunSummary: `${SUN_EVENT_NAMES[nextEvent.type]} ${time}`,
+    // After sunset, the next sunrise replaces the past one.
+    sunLabels: toLabelRows(isAfterSunset ? [...labels.slice(1), sunSummary] : labels),
+    sunSummary,
     sunSymbol: SYMBOLS[nextEvent.type],
     sunEventName: SUN_EVENT_NAMES[nextEvent.type],
     sunEventClock: removeDayPeriod(time),

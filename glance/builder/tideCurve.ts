@@ -1,3 +1,4 @@
+import { listNights } from "@/almanac/sky/nights";
 import type { TideReport } from "@/almanac/tides/report";
 import { getTideHeightM } from "@/almanac/tides/tideState";
 import { formatTime, formatWeekday } from "@/utils/format";
@@ -5,10 +6,9 @@ import { lerp } from "@/utils/math";
 import { MINUTE_MS, parseIsoDate } from "@/utils/time";
 import { convertHeight, type HeightUnit } from "@/utils/units";
 import type { GlanceTide } from "../document";
-import { toInstant, toMinute } from "../reader/values";
+import { toMinute } from "../reader/values";
 import type { BuildContext } from "./context";
-import { isSunUp } from "./sunTrack";
-import { encodeNumberTrack, findChangeTimes, toTrackMinutes } from "./tracks";
+import { encodeNumberTrack } from "./tracks";
 
 // NOAA's own step. The track keeps every n-th of these samples, for the largest n in `STRIDES`
 // whose interpolation error is within `MAX_ERROR_M`, so a large tidal range gets a shorter step.
@@ -16,8 +16,8 @@ const SAMPLE_STEP_MINUTES = 6;
 const STRIDES = [10, 5, 3, 2];
 const MAX_ERROR_M = 0.02;
 
-// Rounding adds at most 8 mm to the error.
-const HEIGHT_DIVISORS: Record<HeightUnit, number> = { m: 100, ft: 20 };
+// Rounding adds at most 7 mm to the error.
+const HEIGHT_DIVISORS: Record<HeightUnit, number> = { m: 100, ft: 25 };
 
 // Leaves room for the marker above the highest and below the lowest water.
 const RANGE_MARGIN_FRACTION = 0.16;
@@ -53,15 +53,11 @@ function isStrideAccurate(heightsM: number[], stride: number): boolean {
   });
 }
 
-async function listNights(context: BuildContext): Promise<GlanceTide["nights"]> {
-  const changeTimes = await findChangeTimes(context, (instant) => isSunUp(context.place, instant));
-  const startMinutes = toTrackMinutes(context, [context.startTime, ...changeTimes]);
-  return startMinutes
-    .map((startMinute, index) => ({
-      startMinute,
-      endMinute: startMinutes[index + 1] ?? toMinute(context, context.endTime),
-    }))
-    .filter(({ startMinute }) => !isSunUp(context.place, toInstant(context, startMinute)));
+function listNightMinutes(context: BuildContext): GlanceTide["nights"] {
+  return listNights(context.place, context).map(({ startTime, endTime }) => ({
+    startMinute: Math.ceil(toMinute(context, startTime)),
+    endMinute: Math.ceil(toMinute(context, endTime)),
+  }));
 }
 
 async function listTicks(context: BuildContext): Promise<GlanceTide["ticks"]> {
@@ -99,7 +95,7 @@ export async function buildTideCurve(context: BuildContext): Promise<GlanceTide 
     heights: encodeNumberTrack(heights, { startMinute, stepMinutes, divisor }),
     minHeight: toHeight(minM - marginM),
     maxHeight: toHeight(maxM + marginM),
-    nights: await listNights(context),
+    nights: listNightMinutes(context),
     ticks: await listTicks(context),
   };
 }

@@ -1,5 +1,6 @@
 import { describeLastUpdate } from "@/almanac/labels";
 import { resolveSceneId } from "@/almanac/places/autoScene";
+import { getSunState, isSunUp } from "@/almanac/sky/sun";
 import { getCondition } from "@/almanac/weather/conditions";
 import type { DailyForecast } from "@/almanac/weather/report";
 import {
@@ -17,7 +18,6 @@ import { getLocalDate, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import type { SpanTrack } from "../document";
 import { getConditionSymbol } from "../symbols";
 import type { BuildContext } from "./context";
-import { isSunUp } from "./sunTrack";
 import { buildSpanTrack, type SpanValues } from "./tracks";
 
 // A span may start at sunrise or sunset, so daylight is tested this long after its start.
@@ -55,6 +55,7 @@ function formatReading(state: WeatherState, options: FormatOptions): SpanValues 
   return {
     temperature: formatTemperature(state.tempC, options),
     wind: formatWind(state.windKph, state.windDirDeg, options),
+    windSpeed: formatWind(state.windKph, null, options),
     humidity: `${state.humidityPct}%`,
   };
 }
@@ -69,11 +70,12 @@ function getWeatherValues(context: BuildContext, instant: number): SpanValues {
   if (!weather || !state) return sceneValues;
 
   const { kind, label } = getCondition(state.conditionCode);
+  const isDaylight = isSunUp(getSunState(place, instant + DAYLIGHT_TEST_DELAY_MS));
   return {
     ...sceneValues,
     ...formatReading(state, formatOptions),
     condition: label,
-    conditionSymbol: getConditionSymbol(kind, isSunUp(place, instant + DAYLIGHT_TEST_DELAY_MS)),
+    conditionSymbol: getConditionSymbol(kind, isDaylight),
     precipChance: `${state.precipChancePct}%`,
     forecastLabel: state.source === "current" ? null : "Forecast",
   };

@@ -16,7 +16,6 @@ export const GLANCE_COLORS = {
   // Translucent rather than gray, because a tinted watch face keeps only opacity.
   secondary: "#ffffffb3",
   divider: "#ffffff26",
-  background: "#000000",
   tide: "#6cc4f0",
   sun: "#ffd27a",
   moon: "#f1eddc",

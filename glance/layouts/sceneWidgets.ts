@@ -1,9 +1,9 @@
 // The widgets that display the landscape: Smart Stack, Home Screen and StandBy.
 import { SCENE_FRAMES, type SceneCrop } from "../art";
 import type { Layout, LayoutNode } from "../layout";
+import { SYMBOLS } from "../symbols";
 import {
   createColumn,
-  createFill,
   createLeadingColumn,
   createRepeat,
   createRow,
@@ -14,56 +14,48 @@ import {
   GLANCE_COLORS,
 } from "./nodes";
 import {
+  BLUE_BACKDROP,
   createCondition,
-  createNextTide,
-  createPrecipChance,
+  createReading,
   createScene,
+  createStatusBand,
   createTemperature,
+  createWeatherReadings,
   FORECAST_DAY_LABEL,
+  LAST_UPDATED,
   TIDE_LABEL,
 } from "./parts";
 import { createFullStates, createRectangularStates } from "./states";
 
-const WIDGET_MARGIN = 15;
-const FORECAST_PANEL_HEIGHT = 114;
-const BLACK_FILL = createFill(GLANCE_COLORS.background);
+const FORECAST_PANEL_HEIGHT = 92;
+const STALE_BAND = createStatusBand({ when: "stale" }, [LAST_UPDATED]);
 
-function createSceneLayout(crop: SceneCrop, content: LayoutNode[]): Layout {
-  const { width, height } = SCENE_FRAMES[crop];
-  return { width, height, background: [BLACK_FILL, createScene(crop)], content, details: [] };
+function createSceneWidget(crop: SceneCrop, heading: LayoutNode, footer: LayoutNode): Layout {
+  return {
+    width: SCENE_FRAMES[crop].width,
+    height: SCENE_FRAMES[crop].height,
+    background: [BLUE_BACKDROP, createScene(crop)],
+    content: [
+      createColumn({ when: "ready" }, [heading, createSpacer(), footer]),
+      ...createFullStates(),
+    ],
+    details: [],
+  };
 }
 
-/** Text at the top left and along the bottom of the scene. */
-function createSceneText(heading: LayoutNode[], footer: LayoutNode): LayoutNode {
-  return createColumn({ when: "ready", padding: [12, WIDGET_MARGIN, 11, WIDGET_MARGIN] }, [
-    createLeadingColumn({}, heading),
-    createSpacer(),
-    footer,
-  ]);
+function createPlaceName(size: number): LayoutNode {
+  return createText("{placeName}", size, { weight: "semibold" });
 }
 
-function createPlaceName(size: number, width: number): LayoutNode {
-  return createText("{placeName}", size, { weight: "semibold", width, align: "start" });
-}
-
-const WIDE_FOOTER = createRow({ spacing: 5 }, [
-  createText("{sunSummary}", 12, { unless: "stale" }),
-  createText("{lastUpdated}", 11, { when: "stale" }),
-  createSpacer(),
-  createNextTide(12),
-  createSpacer({ when: "tide1Name" }),
-  createPrecipChance(12),
-]);
-
-const SMALL_TEXT = createSceneText(
-  [createPlaceName(13, 100), createTemperature(40)],
-  createLeadingColumn({}, [
-    createCondition(13),
-    createText("{lastUpdated}", 9.5, { when: "stale" }),
+export const SMALL_WIDGET = createSceneWidget(
+  "small",
+  createLeadingColumn({ padding: [10, 10, 0, 14] }, [
+    createPlaceName(12),
+    createTemperature(33),
+    createCondition(12),
   ]),
+  STALE_BAND,
 );
-
-export const SMALL_WIDGET = createSceneLayout("small", [SMALL_TEXT, ...createFullStates()]);
 
 // StandBy removes the container background, so the scene is content.
 export const STANDBY_WIDGET: Layout = {
@@ -72,61 +64,94 @@ export const STANDBY_WIDGET: Layout = {
   content: [createScene("small"), ...SMALL_WIDGET.content],
 };
 
-export const MEDIUM_WIDGET = createSceneLayout("medium", [
-  createSceneText(
-    [createPlaceName(14, 135), createTemperature(42), createCondition(13)],
-    WIDE_FOOTER,
-  ),
-  ...createFullStates(),
+export const MEDIUM_WIDGET = createSceneWidget(
+  "medium",
+  createLeadingColumn({ padding: [12, 198, 0, 15] }, [
+    createPlaceName(14),
+    createTemperature(40),
+    createCondition(13),
+    createSpacer({ height: 4 }),
+    createText("{sunSummary}", 11),
+    createText("{tide1Name} tide {tide1Time}", 11, { label: TIDE_LABEL }),
+  ]),
+  STALE_BAND,
+);
+
+const LARGE_HEADING = createRow({ padding: [13, 16, 0, 16], spacing: 4 }, [
+  createColumn({ align: "start", width: 170 }, [
+    createPlaceName(15),
+    createTemperature(44),
+    createCondition(14),
+  ]),
+  createSpacer(),
+  createColumn({ align: "end", spacing: 3 }, [
+    ...createWeatherReadings(12),
+    createReading("{sunSummary}", "{sunSymbol}", 12, {}),
+    createReading("{tide1Name} {tide1Time}", SYMBOLS.tide, 12, {
+      when: "tide1Name",
+      label: TIDE_LABEL,
+    }),
+  ]),
 ]);
 
-const FORECAST_PANEL = createColumn({ height: FORECAST_PANEL_HEIGHT, spacing: 7 }, [
-  createRow({}, [
-    createRepeat("forecastDays", [
-      createColumn({ width: 64, spacing: 2, label: FORECAST_DAY_LABEL }, [
-        createText("{weekday}", 13),
-        createSymbol("{conditionSymbol}", 18, { height: 24 }),
-        createRow({ spacing: 3 }, [createText("{high}", 13), createSecondaryText("{low}", 13)]),
-        createText("{precipChance}", 11, { color: GLANCE_COLORS.tide }),
+const FORECAST_PANEL = createColumn(
+  { when: "forecastDays", height: FORECAST_PANEL_HEIGHT, spacing: 7 },
+  [
+    createRow({}, [
+      createRepeat("forecastDays", [
+        createColumn({ width: 64, spacing: 2, label: FORECAST_DAY_LABEL }, [
+          createText("{weekday}", 13),
+          createRow({ height: 22, spacing: 3 }, [
+            createSymbol("{conditionSymbol}", 15),
+            createText("{precipChance}", 11, { color: GLANCE_COLORS.tide }),
+          ]),
+          createRow({ spacing: 3 }, [createText("{high}", 12), createSecondaryText("{low}", 12)]),
+        ]),
       ]),
     ]),
-  ]),
-  createSecondaryText("{weatherProvider}", 10),
-]);
+    createSecondaryText("{weatherProvider}", 10, { unless: "stale" }),
+    createSecondaryText("{weatherProvider} · {lastUpdated}", 10, { when: "stale" }),
+  ],
+);
 
 export const LARGE_WIDGET: Layout = {
-  width: SCENE_FRAMES.large.width,
+  ...createSceneWidget("large", LARGE_HEADING, FORECAST_PANEL),
   height: SCENE_FRAMES.large.height + FORECAST_PANEL_HEIGHT,
   background: [
-    BLACK_FILL,
+    BLUE_BACKDROP,
     createScene("large", { when: "forecastDays", padding: [0, 0, FORECAST_PANEL_HEIGHT, 0] }),
-    createScene("small", { unless: "forecastDays" }),
+    createScene("large", { unless: "forecastDays" }),
+  ],
+};
+
+const SMART_STACK_SCENE_WIDTH = SCENE_FRAMES.smartStack.width;
+
+// At this size text would hide the landscape, so the two sit side by side.
+export const SMART_STACK_WIDGET: Layout = {
+  width: 152,
+  height: SCENE_FRAMES.smartStack.height,
+  background: [
+    BLUE_BACKDROP,
+    createRow({}, [createSpacer(), createScene("smartStack", { width: SMART_STACK_SCENE_WIDTH })]),
   ],
   content: [
-    createColumn({ when: "ready" }, [
-      createSceneText(
-        [createPlaceName(15, 145), createTemperature(54), createCondition(15)],
-        WIDE_FOOTER,
-      ),
-      { ...FORECAST_PANEL, when: "forecastDays" },
+    createLeadingColumn({ when: "ready", padding: [0, SMART_STACK_SCENE_WIDTH + 2, 0, 8] }, [
+      createSecondaryText("{placeName}", 10, { unless: "forecastLabel" }),
+      createSecondaryText("{forecastLabel}", 10),
+      createRow({ spacing: 3 }, [
+        createText("{temperature}", 20, { label: "{temperature}, {condition}" }),
+        createText("{dayHigh}/{dayLow}", 13, {
+          label: "High {dayHigh}, low {dayLow}, {condition}",
+        }),
+        createSymbol("{conditionSymbol}", 13),
+      ]),
+      createText("{sunSummary}", 10.5, { color: GLANCE_COLORS.sun }),
+      createText("{tide1Name} tide {tide1Clock}", 10.5, {
+        color: GLANCE_COLORS.tide,
+        label: TIDE_LABEL,
+      }),
     ]),
-    ...createFullStates(),
+    ...createRectangularStates(8),
   ],
   details: [],
 };
-
-export const SMART_STACK_WIDGET = createSceneLayout("smartStack", [
-  createLeadingColumn({ when: "ready", padding: [0, 8, 0, 9] }, [
-    createRow({ spacing: 3 }, [
-      createText("{temperature}", 24, { weight: "regular", label: "{temperature}, {condition}" }),
-      createText("{dayHigh}/{dayLow}", 14, { label: "High {dayHigh}, low {dayLow}, {condition}" }),
-      createSymbol("{conditionSymbol}", 14, { unless: "forecastLabel" }),
-      createText("{forecastLabel}", 10),
-      { ...createPlaceName(13, 86), unless: "condition" },
-    ]),
-    createText("{sunSummary}", 11),
-    createText("{tide1Name} {tide1Time}", 11, { label: TIDE_LABEL }),
-    createText("{condition}", 11, { unless: "tide1Name" }),
-  ]),
-  ...createRectangularStates(8),
-]);

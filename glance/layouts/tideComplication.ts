@@ -73,7 +73,7 @@ export const TIDE_COMPLICATION = {
           createSpacer(),
           createText("{tide1Height}", 12),
         ]),
-        createTideGraph({ minutesBefore: 180, minutesAfter: 900, size: 0 }),
+        createTideGraph({ minutesBefore: 180, minutesAfter: 900, size: 0, isAccent: true }),
       ]),
       createLeadingColumn({ unless: "tide1Name" }, [
         createText("{placeName}", 14, { ...ACCENT, weight: "semibold" }),

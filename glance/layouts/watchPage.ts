@@ -13,27 +13,26 @@ import {
   createText,
   GLANCE_COLORS,
 } from "./nodes";
-import { createSymbolText } from "./parts";
 import { createFullStates } from "./states";
 
-export const PAGE_MARGIN = 11;
+export const PAGE_MARGIN = 13;
 
 // The system draws its clock at the top right of every page.
 const HEADER_HEIGHT = 18;
 const CLOCK_WIDTH = 56;
 
 export function createHeader(children: LayoutNode[]): LayoutNode {
-  return createRow({ height: HEADER_HEIGHT, padding: [10, CLOCK_WIDTH, 0, PAGE_MARGIN + 4] }, [
+  return createRow({ height: HEADER_HEIGHT, padding: [10, CLOCK_WIDTH, 0, PAGE_MARGIN + 2] }, [
     ...children,
     createSpacer(),
   ]);
 }
 
 /** The place's name, which opens the place picker. */
-export function createPlaceButton(color = GLANCE_COLORS.text): LayoutNode {
+export function createPlaceButton(): LayoutNode {
   return createRow({ spacing: 2, action: "pickPlace", label: "{placeName}. Choose a place" }, [
-    createText("{placeName}", 13, { weight: "semibold", color }),
-    createSymbol(SYMBOLS.picker, 8, { color }),
+    createText("{placeName}", 13, { weight: "semibold" }),
+    createSymbol(SYMBOLS.picker, 8),
   ]);
 }
 
@@ -49,27 +48,47 @@ export function createNote(text: Template): LayoutNode {
   return createSecondaryText(text, 12, { maxLines: 5, align: "start" });
 }
 
+export const LAST_SYNC = createRow(
+  { when: "lastSyncTime", spacing: 2, label: "iPhone unreachable. Last synced {lastSyncTime}" },
+  [createSymbol(SYMBOLS.unreachable, 8), createText("Synced {lastSyncTime}", 10)],
+);
+
+// The header's place name opens the picker too, but is smaller than a touch target should be.
+const CHANGE_PLACE_BUTTON = createRow({ action: "pickPlace", height: 44 }, [
+  createSpacer(),
+  createText("Change place", 15, { color: GLANCE_COLORS.tide }),
+  createSpacer(),
+]);
+
+const DEFAULT_FOOTER = createColumn({ padding: [1, 0, 7, 0] }, [
+  LAST_SYNC,
+  createSpacer({ height: 5, unless: "lastSyncTime" }),
+]);
+
 interface PageParts {
-  background: LayoutNode;
+  background: LayoutNode[];
   /** The rows of the first screen, from the top. */
   rows: LayoutNode[];
-  /** The rows that scroll into view below it. */
+  footer?: LayoutNode;
+  /** The rows that scroll into view below the first screen. */
   details: LayoutNode[];
 }
 
-export function createPage({ background, rows, details }: PageParts): Layout {
-  const lastSync = createSymbolText(SYMBOLS.unreachable, "Synced {lastSyncTime}", 10.5, {
-    when: "lastSyncTime",
-    label: "iPhone unreachable. Last synced {lastSyncTime}",
-  });
+export function createPage({
+  background,
+  rows,
+  footer = DEFAULT_FOOTER,
+  details,
+}: PageParts): Layout {
   return {
     width: SCENE_FRAMES.watch.width,
     height: SCENE_FRAMES.watch.height,
     // The always-on display dims everything, and the background most.
-    background: [background, createFill("#00000099", { when: "dimmed" })],
+    background: [...background, createFill("#00000099", { when: "dimmed" })],
     content: [
-      createColumn({ when: "ready", padding: [0, 0, 8, 0] }, [...rows, lastSync]),
+      createColumn({ when: "ready" }, [...rows, footer]),
       ...createFullStates(),
+      createColumn({ when: "expired" }, [createSpacer(), CHANGE_PLACE_BUTTON]),
       createFill("#00000040", { when: "dimmed" }),
     ],
     details: [
@@ -78,9 +97,9 @@ export function createPage({ background, rows, details }: PageParts): Layout {
           when: "ready",
           unless: "dimmed",
           spacing: 8,
-          padding: [12, PAGE_MARGIN, 24, PAGE_MARGIN],
+          padding: [12, PAGE_MARGIN, 8, PAGE_MARGIN],
         },
-        details,
+        [...details, CHANGE_PLACE_BUTTON],
       ),
     ],
   };

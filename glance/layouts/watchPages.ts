@@ -18,13 +18,15 @@ import {
   type NodeOptions,
 } from "./nodes";
 import {
+  BLUE_BACKDROP,
   createCondition,
   createMoon,
-  createPrecipChance,
   createScene,
-  createSymbolText,
+  createStatusBand,
   createTemperature,
+  createWeatherReadings,
   FORECAST_DAY_LABEL,
+  LAST_UPDATED,
   MOON_LABEL,
 } from "./parts";
 import {
@@ -33,6 +35,7 @@ import {
   createNote,
   createPage,
   createPlaceButton,
+  LAST_SYNC,
   PAGE_MARGIN,
 } from "./watchPage";
 
@@ -52,28 +55,24 @@ function createEmptyState(valueName: string, symbol: string, text: Template): La
 }
 
 export const SCENE_PAGE = createPage({
-  background: createScene("watch"),
+  background: [BLUE_BACKDROP, createScene("watch")],
   rows: [
     createHeader([createPlaceButton()]),
-    createLeadingColumn({ padding: [0, PAGE_MARGIN, 0, PAGE_MARGIN + 2] }, [
-      createTemperature(40),
-      createCondition(13),
+    createRow(SIDE_MARGINS, [
+      createTemperature(36),
+      createSpacer(),
+      createColumn({ align: "end" }, createWeatherReadings(10.5)),
     ]),
+    createLeadingColumn(SIDE_MARGINS, [createCondition(13)]),
     createSpacer(),
-    createRow({ spacing: 7, padding: [0, 5, 1, 5] }, [
-      createText("{wind}", 12, { label: "Wind {wind}" }),
-      createSymbolText(SYMBOLS.humidity, "{humidity}", 12, {
-        when: "humidity",
-        label: "Humidity {humidity}",
-      }),
-      createPrecipChance(12),
-    ]),
-    // One line, shared with the page's last sync time.
-    createColumn({ unless: "lastSyncTime" }, [
-      createText("{sunSummary}", 12, { unless: "stale" }),
-      createText("{lastUpdated}", 10.5, { when: "stale" }),
-    ]),
   ],
+  footer: createColumn({}, [
+    createStatusBand({ when: "stale", unless: "lastSyncTime" }, [LAST_UPDATED]),
+    createStatusBand({ when: "lastSyncTime", unless: "stale" }, [LAST_SYNC]),
+    createColumn({ when: "stale" }, [
+      createStatusBand({ when: "lastSyncTime" }, [LAST_UPDATED, LAST_SYNC]),
+    ]),
+  ]),
   details: [
     createColumn({ align: "start", spacing: 2 }, [
       createRepeat("sunLabels", [createText("{sunLabel}", 13, { color: GLANCE_COLORS.sun })]),
@@ -86,20 +85,24 @@ export const SCENE_PAGE = createPage({
 });
 
 export const FORECAST_PAGE = createPage({
-  background: createGradient(["#17365e", "#0b1a30", "#03070e"]),
+  background: [BLUE_BACKDROP],
   rows: [
     createHeader([createPlaceButton()]),
-    createColumn({ when: "forecastDays", padding: [4, PAGE_MARGIN, 0, PAGE_MARGIN] }, [
+    createColumn({ when: "forecastDays", padding: [4, 9, 0, 9] }, [
       createRepeat("forecastDays", [
         createFill(GLANCE_COLORS.divider, { height: 0.5 }),
         createSpacer(),
         createRow({ label: FORECAST_DAY_LABEL }, [
           createText("{weekday}", 13.5, { width: 30, align: "start" }),
-          createSymbol("{conditionSymbol}", 14, { width: 21 }),
-          createText("{precipChance}", 10.5, { color: GLANCE_COLORS.tide }),
+          createSymbol("{conditionSymbol}", 14, { width: 22 }),
+          createText("{precipChance}", 10.5, {
+            color: GLANCE_COLORS.tide,
+            width: 28,
+            align: "end",
+          }),
           createSpacer(),
-          createText("{high}", 13.5, { width: 31, align: "end" }),
-          createSecondaryText("{low}", 13.5, { width: 31, align: "end" }),
+          createText("{high}", 13, { width: 32, align: "end" }),
+          createSecondaryText("{low}", 13, { width: 32, align: "end" }),
         ]),
         createSpacer(),
       ]),
@@ -118,15 +121,15 @@ function createMoonTime(title: string, valueName: string): LayoutNode {
 }
 
 export const MOON_PAGE = createPage({
-  background: createGradient(["#161d42", "#0a0f26", "#02030a"]),
+  background: [createGradient(["#12173a", "#070a1c", "#02030a"])],
   rows: [
     createHeader([createPlaceButton()]),
     createSpacer(),
-    createColumn({ label: MOON_LABEL, spacing: 3 }, [
-      createMoon("detailed", 68),
+    createColumn({ label: MOON_LABEL, spacing: 4 }, [
+      createMoon("detailed", 76),
       createRow({ spacing: 4 }, [
-        createText("{moonName}", 14, { color: GLANCE_COLORS.moon }),
-        createSecondaryText("{moonPercent}", 14),
+        createText("{moonName}", 13.5, { color: GLANCE_COLORS.moon }),
+        createSecondaryText("{moonPercent}", 13.5),
       ]),
     ]),
     createSecondaryText("{nextSyzygy}", 11.5),
@@ -141,15 +144,15 @@ function createTideEvent(ordinal: number): LayoutNode {
   const time = `{tide${ordinal}Time}`;
   const height = `{tide${ordinal}Height}`;
   return createRow({ label: `${name} tide of ${height} at ${time}` }, [
-    createSecondaryText(name, 11.5, { width: 28, align: "start" }),
-    createText(time, 11.5),
+    createSecondaryText(name, 11, { width: 28, align: "start" }),
+    createText(time, 11),
     createSpacer(),
-    createText(height, 11.5, { color: GLANCE_COLORS.tide }),
+    createText(height, 11, { color: GLANCE_COLORS.tide }),
   ]);
 }
 
 export const TIDES_PAGE = createPage({
-  background: createGradient(["#07304a", "#041724", "#01060a"]),
+  background: [createGradient(["#07304a", "#041724", "#01060a"])],
   rows: [
     createHeader([
       { ...createPlaceButton(), unless: "crownTime" },
@@ -159,8 +162,8 @@ export const TIDES_PAGE = createPage({
       createColumn(
         { action: "toggleCrown", label: "Tide {tideHeight}, {tideDirection}. Move through time" },
         [
-          createRow({ padding: [0, PAGE_MARGIN, 0, PAGE_MARGIN + 2], spacing: 2 }, [
-            createText("{tideHeight}", 25, { weight: "regular" }),
+          createRow({ ...SIDE_MARGINS, spacing: 1 }, [
+            createText("{tideHeight}", 24, { weight: "regular" }),
             createSpacer(),
             createSymbol("{tideSymbol}", 10, { color: GLANCE_COLORS.tide }),
             createText("{tideDirection}", 12, { color: GLANCE_COLORS.tide }),
@@ -169,7 +172,7 @@ export const TIDES_PAGE = createPage({
         ],
       ),
       createColumn(
-        { padding: [3, PAGE_MARGIN + 1, 0, PAGE_MARGIN + 1] },
+        { padding: [3, 11, 0, 11] },
         Array.from({ length: UPCOMING_EXTREME_COUNT }, (_, index) => createTideEvent(index + 1)),
       ),
     ]),
@@ -179,7 +182,7 @@ export const TIDES_PAGE = createPage({
     createColumn({ when: "stationName", align: "start", spacing: 8 }, [
       createDetail("Station", "stationName"),
       createNote("Tap the graph, then turn the Digital Crown to move through time."),
-      createNote("NOAA predictions, above mean lower low water (MLLW). Not for navigation."),
+      createNote("NOAA predictions, relative to mean lower low water (MLLW). Not for navigation."),
     ]),
   ],
 });

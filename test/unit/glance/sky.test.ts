@@ -49,6 +49,11 @@ test("after sunset the next event is tomorrow's sunrise", async () => {
   expect(texts).toEqual([expect.stringMatching(/^Sunrise 08:0[6-9]$/)]);
 });
 
+test("after sunset the next sunrise replaces the past one", async () => {
+  const { texts } = await resolveAt("sun.rectangular", UTRECHT, "2027-11-19T20:00+01:00");
+  expect(texts.join()).toMatch(/^Night,Sunset was 16:4\d,Sunrise 08:0[6-9]$/);
+});
+
 test.each([
   ["2027-06-21T12:00+02:00", "No sunset today"],
   ["2027-01-07T12:00+01:00", "No sunrise today"],
