@@ -5,7 +5,13 @@ import { createSolid } from "./paint";
 import { createRandom } from "./random";
 import { snapOutline } from "./snap";
 import { drawSnowyFirs } from "./snowyFirs";
-import { drawSpruceSilhouettes, getBoughPoint, MIN_BOUGH_SCALE, type Bough } from "./spruces";
+import {
+  drawSpruceSilhouettes,
+  getBoughPoint,
+  MIN_BOUGH_SCALE,
+  type Bough,
+  type SpruceShape,
+} from "./spruces";
 import type { Fir } from "./trees";
 
 // A load of snow, drawn 100 units wide for a bough that points right.
@@ -13,7 +19,7 @@ const LOAD = "M-50 0Q-28-20 4-18Q38-16 52 6Q54 24 36 14Q28 34 10 16Q-6 30-18 12Q
 const LOAD_TOP = "M-50 0Q-28-20 4-18Q38-16 52 6Q44 14 32 5Q22 20 6 6Q-20 14-50 0";
 
 /** Snow presses the boughs together, so that fewer of them show. */
-const BOUGH_DENSITY = 0.66;
+const LADEN_SHAPE: SpruceShape = { density: 0.7, spread: 1.25 };
 
 // A thinner load's shaded underside would be less than a point high.
 const MIN_SHADED_LOAD_SCALE = 0.2;
@@ -56,7 +62,7 @@ export function drawLadenSpruces(
     drawSnowyFirs(canvas, spruces, needles, snow);
     return;
   }
-  const boughs = drawSpruceSilhouettes(canvas, spruces, needles.mid, BOUGH_DENSITY);
+  const boughs = drawSpruceSilhouettes(canvas, spruces, needles.mid, LADEN_SHAPE);
   const left = boughs.filter(({ reach }) => reach < 0).map(placeSideLoad);
   const right = boughs.filter(({ reach }) => reach > 0).map(placeSideLoad);
   const front = boughs

@@ -1,10 +1,6 @@
 import { isOutlineList, type Canvas } from "../canvas";
 import type { Paint, Slot } from "../drawing";
 import { reflectOutline } from "./outline";
-import { snapOutline } from "./snap";
-
-// Ripples hide small detail, so the kit may draw a reflection as if it were this much smaller.
-const DETAIL_FACTOR = 0.5;
 
 /** Returns a canvas that draws upside down below `waterY`. It does not mirror layer options. */
 export function createMirrorCanvas(canvas: Canvas, waterY: number, heightFactor = 1): Canvas {
@@ -18,14 +14,12 @@ export function createMirrorCanvas(canvas: Canvas, waterY: number, heightFactor 
 
   return {
     ...canvas,
-    scale: canvas.scale * DETAIL_FACTOR,
+    // A reflection needs no fine detail.
     isGlance: true,
     fill(outlines, paint) {
       const outlineList = isOutlineList(outlines) ? outlines : [outlines];
       canvas.fill(
-        outlineList.map((outline) =>
-          snapOutline(canvas, reflectOutline(outline, waterY, heightFactor)),
-        ),
+        outlineList.map((outline) => reflectOutline(outline, waterY, heightFactor)),
         reflectPaint(paint),
       );
     },

@@ -17,15 +17,24 @@ export interface Bough extends Point {
   thickness: number;
 }
 
+/** Factors relative to a spruce without snow. */
+export interface SpruceShape {
+  /** Scales the number of boughs. */
+  density: number;
+  /** Scales their length. */
+  spread: number;
+}
+
 /** Below this `canvas.scale`, single boughs merge into lumps, and plain firs look better. */
 export const MIN_BOUGH_SCALE = 0.45;
 
 // In points.
 const MIN_HIGHLIGHT_LENGTH = 8;
 
-function createBoughs({ x, y, height }: Fir, tierCount: number): Bough[] {
+function createBoughs({ x, y, height }: Fir, { density, spread }: SpruceShape): Bough[] {
+  const tierCount = Math.round(Math.sqrt(height) * density);
   const random = createRandom(x);
-  const maxReach = height * random(0.2, 0.25);
+  const maxReach = height * spread * random(0.2, 0.25);
   return [-1, 1].flatMap((direction) =>
     Array.from({ length: tierCount }, (_, tier) => {
       const fraction = ((tier + random(0.15, 0.85)) / tierCount) ** 1.4;
@@ -80,18 +89,16 @@ function createTrunk({ x, y, height }: Fir): Outline {
   ];
 }
 
-/** Draws one shape and returns its boughs. `density` scales their number. */
+/** Draws one shape and returns its boughs. */
 export function drawSpruceSilhouettes(
   canvas: Canvas,
   spruces: Fir[],
   slot: Slot,
-  density = 1,
+  shape: SpruceShape = { density: 1, spread: 1 },
 ): Bough[] {
   const scale = getDetailScale(canvas);
   const trees = spruces.filter((tree) => canvas.isInView(tree.x, tree.height / 4));
-  const boughs = trees.flatMap((tree) =>
-    createBoughs(tree, Math.round(Math.sqrt(tree.height) * density)),
-  );
+  const boughs = trees.flatMap((tree) => createBoughs(tree, shape));
   const silhouettes = [
     ...trees.map(createTrunk),
     ...boughs.map((bough) => [...createFringe(bough, 1, scale), getBoughPoint(bough, 0, 1.25)]),

@@ -1,7 +1,7 @@
 // A waterfall among misty ridges of firs. Its stream winds through a clearing with a camp and deer.
 import type { Landscape } from "../landscape";
 import { drawCampfire, drawTent } from "./forest/camp";
-import { drawClearing, drawForestEdge } from "./forest/clearing";
+import { drawClearing, drawFallenLog, drawForestEdge } from "./forest/clearing";
 import { drawLowerCliff, drawUpperCliff } from "./forest/cliff";
 import { drawDeer, drawSongbirds } from "./forest/life";
 import { HORIZON_Y, MATERIALS } from "./forest/materials";
@@ -25,6 +25,7 @@ export const forest: Landscape = {
     drawStream(canvas);
     drawLowerFall(canvas);
     drawForestEdge(canvas);
+    drawFallenLog(canvas);
     drawTent(canvas);
     drawCampfire(canvas);
     drawDeer(canvas);

@@ -4,7 +4,7 @@ import type { Landscape } from "../landscape";
 import { drawCabin, drawCabinSmoke, drawJetty, drawMirroredLamplight } from "./lake/cabin";
 import { drawCanoe, drawDucks } from "./lake/life";
 import { FAR_SHORE_Y, HORIZON_Y, ISLET_Y, JETTY_Y, MATERIALS, POINT_Y } from "./lake/materials";
-import { drawFarRidge, drawHorn, drawSideRanges } from "./lake/mountains";
+import { drawFarRidge, drawHorn, drawSideRanges, drawValleyMist } from "./lake/mountains";
 import { drawNearBank } from "./lake/nearBank";
 import { drawFarShore, drawIslet, drawWoodedPoint } from "./lake/shores";
 import { createReflectionCanvas, drawMirroredSky, drawWaterSurface } from "./lake/water";
@@ -12,7 +12,7 @@ import { createReflectionCanvas, drawMirroredSky, drawWaterSurface } from "./lak
 export const lake: Landscape = {
   materials: MATERIALS,
   horizonY: HORIZON_Y,
-  subject: { x: 800, y: 440, width: 400, height: 470 },
+  subject: { x: 800, y: 432, width: 400, height: 474 },
   draw(canvas) {
     const farReflection = createReflectionCanvas(canvas, FAR_SHORE_Y);
     const nearReflection = createReflectionCanvas(canvas, POINT_Y);
@@ -32,6 +32,7 @@ export const lake: Landscape = {
     drawFarRidge(canvas);
     drawSideRanges(canvas);
     drawHorn(canvas);
+    drawValleyMist(canvas);
     drawFarShore(canvas);
     drawIslet(canvas);
     drawWoodedPoint(canvas);

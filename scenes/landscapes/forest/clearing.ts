@@ -2,14 +2,14 @@ import type { Canvas } from "@/scenes/canvas";
 import { closeLine } from "@/scenes/kit/edges";
 import { createGrassyBank } from "@/scenes/kit/grass";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
-import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
-import { createDiamond, createLens } from "@/scenes/kit/primitives";
+import { createRadialGradient, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { createDiamond, createEllipse, createLens } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawFirs, type Fir } from "@/scenes/kit/trees";
 import { STAGE_HEIGHT } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 
-const { meadow, grass, fir, ivory } = MATERIALS;
+const { meadow, grass, fir, ivory, bark, moss } = MATERIALS;
 
 const FAR_EDGE =
   "M0 812Q200 806 420 828Q640 816 800 820Q920 808 1040 816Q1200 806 1400 822Q1700 830 2000 806";
@@ -20,18 +20,19 @@ const TREE_SHADOWS = `M0 872Q260 866 380 884L320 888Q420 892 480 908L430 912Q520
   Q1400 900 1430 912Q1500 920 1560 912L1510 908Q1560 896 1660 892L1600 888Q1740 870 2000 872L2000 1000 0 1000`;
 
 const EDGE_FIRS: Fir[] = [
-  { x: 330, y: 850, height: 170 },
-  { x: 376, y: 852, height: 104 },
-  { x: 620, y: 842, height: 124 },
-  { x: 656, y: 844, height: 78 },
+  { x: 342, y: 856, height: 190 },
+  { x: 590, y: 834, height: 62 },
+  { x: 628, y: 842, height: 136 },
+  { x: 668, y: 836, height: 98 },
   { x: 872, y: 830, height: 74 },
   { x: 906, y: 832, height: 120 },
   { x: 1150, y: 830, height: 84 },
   { x: 1192, y: 836, height: 132 },
-  { x: 1380, y: 846, height: 160 },
-  { x: 1424, y: 846, height: 90 },
-  { x: 1620, y: 850, height: 110 },
-  { x: 1664, y: 854, height: 190 },
+  { x: 1440, y: 850, height: 54 },
+  { x: 1484, y: 846, height: 124 },
+  { x: 1548, y: 866, height: 226 },
+  { x: 1618, y: 850, height: 150 },
+  { x: 1686, y: 872, height: 260 },
 ];
 
 const FLOWER_PATCHES = [
@@ -44,6 +45,11 @@ const FLOWER_PATCHES = [
   { x: 1420, y: 908 },
   { x: 1560, y: 900 },
 ];
+
+const LOG =
+  "M436 878 440 857 470 858 462 838 466 836 480 859 520 862 531 847 534 849 529 863 574 866 566 871 578 875 570 882";
+const LOG_MOSS =
+  "M440 856Q462 852 482 858Q510 856 536 863L520 868 512 865 498 871 490 865 470 869 462 863 448 866";
 
 function drawWildflowers(canvas: Canvas): void {
   const random = createRandom("wildflowers");
@@ -74,4 +80,15 @@ export function drawForestEdge(canvas: Canvas): void {
     createSolid(fir.shade, 0.55),
   );
   drawFirs(canvas, EDGE_FIRS, fir);
+}
+
+/** Only wide crops show the log. */
+export function drawFallenLog(canvas: Canvas): void {
+  canvas.fill(createLens(505, 880, 190, 10), createSolid(fir.shade, 0.5));
+  canvas.fill(parseOutline(LOG), createVerticalGradient(856, 882, [bark.lit, bark.shade]));
+  canvas.fill(parseOutline(LOG_MOSS), moss.lit);
+  canvas.fill(
+    createEllipse(438, 867.5, 6, 11),
+    createRadialGradient({ x: 438, y: 867.5 }, 11, [bark.lit, ivory.mid, bark.lit]),
+  );
 }

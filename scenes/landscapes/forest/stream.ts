@@ -18,12 +18,11 @@ const RIFFLES = `M968 829Q1030 828 1090 828Q1030 834 968 829 M1004 836Q1044 835 
   M1030 914Q1054 918 1082 912Q1058 923 1030 914 M1016 928Q1040 928 1060 928Q1040 932 1016 928 M1056 938Q1084 938 1112 936Q1086 943 1056 938`;
 
 const BOULDERS: Rock[] = [
-  { x: 520, y: 876, width: 74, height: 34, topWidth: 0.55 },
-  { x: 572, y: 879, width: 30, height: 14, topWidth: 0.6 },
   { x: 1096, y: 829, width: 26, height: 13, topWidth: 0.6 },
   { x: 1006, y: 885, width: 18, height: 8, topWidth: 0.6 },
   { x: 1056, y: 916, width: 34, height: 16, topWidth: 0.6 },
-  { x: 1480, y: 884, width: 60, height: 28, topWidth: 0.5 },
+  { x: 1384, y: 882, width: 66, height: 30, topWidth: 0.5 },
+  { x: 1430, y: 885, width: 26, height: 12, topWidth: 0.6 },
 ];
 
 export function drawStream(canvas: Canvas): void {

@@ -1,6 +1,6 @@
 import { defineMaterials } from "@/scenes/materials";
 
-export const HORIZON_Y = 628;
+export const HORIZON_Y = 614;
 
 // The water line of each shore.
 export const FAR_SHORE_Y = 712;

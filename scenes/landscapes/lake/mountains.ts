@@ -1,4 +1,5 @@
 import type { Canvas } from "@/scenes/canvas";
+import { drawMist } from "@/scenes/kit/mist";
 import { drawMountain, type Mountain } from "@/scenes/kit/mountains";
 import { drawRidge } from "@/scenes/kit/ridges";
 import { FAR_SHORE_Y, MATERIALS } from "./materials";
@@ -63,7 +64,7 @@ const RIGHT_RANGE: Mountain = {
 export function drawFarRidge(canvas: Canvas): void {
   drawRidge(canvas, {
     crest:
-      "M0 610 260 560 480 580 640 604 700 624 748 618 790 627 860 612 1130 600 1180 624 1226 626 1262 616 1310 624 1380 596 1520 570 1780 550 2000 600",
+      "M0 610 260 560 480 580 640 596 700 613 748 609 790 614 830 613 880 602 1120 598 1170 613 1226 614 1262 609 1310 613 1380 590 1520 570 1780 550 2000 600",
     baseY: FAR_SHORE_Y,
     material: farRange,
     mist: 0.9,
@@ -77,4 +78,8 @@ export function drawSideRanges(canvas: Canvas): void {
 
 export function drawHorn(canvas: Canvas): void {
   drawMountain(canvas, HORN);
+}
+
+export function drawValleyMist(canvas: Canvas): void {
+  drawMist(canvas, [{ x: 970, y: 690, width: 640, height: 84, opacity: 0.5 }]);
 }

@@ -72,8 +72,7 @@ export function createReflectionCanvas(canvas: Canvas, waterY: number): Canvas {
       );
     },
   };
-  // At full scale the reflected treetops and crags match the real ones.
-  return { ...createMirrorCanvas(rippledCanvas, waterY, 0.86), scale: canvas.scale };
+  return createMirrorCanvas(rippledCanvas, waterY, 0.86);
 }
 
 export function drawMirroredSky(canvas: Canvas): void {

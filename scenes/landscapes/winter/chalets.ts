@@ -55,6 +55,7 @@ const UPPER_CHALETS: Chalet[] = [
   { design: COTTAGE, walls: timber, x: 830, y: 749, scale: 0.52, scaleX: -1 },
   { design: FARMHOUSE, walls: ochrePaint, x: 906, y: 738, scale: 0.62 },
   { design: FARMHOUSE, walls: timber, x: 1108, y: 745, scale: 0.64, scaleX: -1 },
+  { design: COTTAGE, walls: ochrePaint, x: 1330, y: 772, scale: 0.5 },
 ];
 
 const LOWER_CHALETS: Chalet[] = [
@@ -62,7 +63,6 @@ const LOWER_CHALETS: Chalet[] = [
   { design: FARMHOUSE, walls: timber, x: 868, y: 802, scale: 0.82 },
   { design: COTTAGE, walls: redPaint, x: 1062, y: 797, scale: 0.84 },
   { design: COTTAGE, walls: timber, x: 1172, y: 795, scale: 0.6 },
-  { design: COTTAGE, walls: redPaint, x: 1520, y: 803, scale: 0.66, scaleX: -1 },
 ];
 
 function drawChalets(canvas: Canvas, chalets: Chalet[]): void {

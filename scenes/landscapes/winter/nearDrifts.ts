@@ -18,11 +18,11 @@ const FRONT_DRIFT =
 
 const SPRUCES: Fir[] = [
   { x: 50, y: 950, height: 480 },
-  { x: 236, y: 956, height: 270 },
-  { x: 758, y: 956, height: 306 },
-  { x: 1268, y: 968, height: 200 },
-  { x: 1746, y: 960, height: 280 },
-  { x: 1940, y: 950, height: 486 },
+  { x: 214, y: 956, height: 230 },
+  { x: 748, y: 956, height: 306 },
+  { x: 1274, y: 968, height: 200 },
+  { x: 1850, y: 960, height: 440 },
+  { x: 1996, y: 956, height: 300 },
 ];
 
 const ROWAN_STEMS: BareTree[] = [

@@ -24,12 +24,13 @@ const DRIFT_SHADOWS = `M120 826Q260 822 380 840Q260 832 120 826 M360 806Q480 800
   M1380 904Q1520 872 1740 896Q1540 888 1380 904 M990 920Q1090 910 1200 920Q1090 919 990 920`;
 
 const FIRS: Fir[] = [
-  { x: 340, y: 808, height: 70 },
   { x: 388, y: 804, height: 112 },
   { x: 806, y: 802, height: 70 },
   { x: 1158, y: 756, height: 74 },
   { x: 1124, y: 790, height: 50 },
   { x: 1228, y: 798, height: 108 },
+  { x: 1400, y: 782, height: 58 },
+  { x: 1546, y: 804, height: 84 },
   { x: 1600, y: 808, height: 124 },
   { x: 1652, y: 808, height: 76 },
 ];
@@ -37,7 +38,6 @@ const FIRS: Fir[] = [
 const BARE_TREES: BareTree[] = [
   { x: 556, y: 808, height: 124, leanDeg: 3 },
   { x: 612, y: 812, height: 78, leanDeg: 6 },
-  { x: 1440, y: 812, height: 116, leanDeg: -4 },
 ];
 
 /** Snow that is bright on its crest and deepens to blue at `shadeY`, behind the next drift. */
