@@ -44,12 +44,14 @@ export function createGrassyBank(canvas: Canvas, crest: string, bladeHeight: num
   const random = createRandom(crest);
   const bladeCount = Math.round(getDetailScale(canvas) * 480);
   const edge = scatterPositions(random, -10, STAGE_WIDTH + 10, bladeCount).flatMap((x) => {
-    const y = getLineY(ground, x);
     // The wave groups the blades into clumps.
     const height = bladeHeight * random(0.3, 1.2) * (1 + 0.6 * Math.sin(x / 13));
+    const tipX = x + 2 + height * random(-0.5, 0.6);
+    if (!canvas.isInView(x, (2 * STAGE_WIDTH) / bladeCount + height)) return [];
+    const y = getLineY(ground, x);
     return [
       { x, y },
-      { x: x + 2 + height * random(-0.5, 0.6), y: y - height },
+      { x: tipX, y: y - height },
     ];
   });
   return snapOutline(canvas, closeLine(edge, STAGE_HEIGHT + 2));

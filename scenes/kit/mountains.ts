@@ -29,6 +29,11 @@ const ROCK_OPACITY = 0.66;
 // A cool white keeps sunlit snow distinct from a golden sky.
 const SUMMIT_STOPS = createFadeStops(SLOTS.precipitation, [0.2, 0.14]);
 
+function isLineInView(canvas: Canvas, line: Point[]): boolean {
+  const { left, right } = getBox(line);
+  return canvas.isInView((left + right) / 2, (right - left) / 2);
+}
+
 function getCrestSection(crest: Point[], left: number, right: number): Point[] {
   return crest.filter(({ x }) => x >= left && x <= right);
 }
@@ -56,14 +61,17 @@ function createRockLine(crest: Point[], snowLines: Point[][]): Point[] {
 export function drawMountain(canvas: Canvas, mountain: Mountain): void {
   const { rightFaces, ribs = "", snowLines, outcrops = "", snow, rock } = mountain;
   const crestPoints = parseOutline(mountain.crest);
-  const { left, top, right, bottom } = getBox(crestPoints);
-  if (!canvas.isInView((left + right) / 2, (right - left) / 2)) return;
+  if (!isLineInView(canvas, crestPoints)) return;
 
+  const { top, bottom } = getBox(crestPoints);
   const roughenEdge = (line: Point[]) =>
     roughenLine(line, createRandom(line.length), 0.13, 12 / getDetailScale(canvas)).map(
       ({ x, y }) => ({ x, y: Math.min(y, bottom) }),
     );
-  const parseEdges = (path: string) => parseOutlines(path).map(roughenEdge);
+  const parseEdges = (path: string) =>
+    parseOutlines(path)
+      .filter((line) => isLineInView(canvas, line))
+      .map(roughenEdge);
   const crest = roughenEdge(crestPoints);
   const silhouette = closeLine(crest, bottom);
 

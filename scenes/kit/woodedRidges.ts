@@ -54,11 +54,9 @@ function createCanopy(canvas: Canvas, ground: Point[], treeHeight: number): Poin
     const standSize = 1 + 0.18 * Math.sin(x / spacing / 1.7 + top) + 0.14 * Math.sin(x / 61);
     const size = random(0.5, 1.3) * standSize;
     const width = spacing * size;
-    const base = {
-      x: x + width / 2,
-      y: getLineY(ground, x) - treeHeight * random(0, 0.3) * standSize,
-    };
+    const rise = treeHeight * random(0, 0.3) * standSize;
     if (canvas.isInView(x, spacing * 3)) {
+      const base = { x: x + width / 2, y: getLineY(ground, x) - rise };
       canopy.push(...createTreetop(base, width, treeHeight * size, scale));
     }
     x += width;
