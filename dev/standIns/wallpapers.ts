@@ -18,9 +18,11 @@ export const standInWallpapers: WallpaperServices = {
   },
 
   imageStorage: {
+    // view-shot's browser build restyles every SVG node in the document, which takes many seconds.
     async captureView(view, fileName) {
-      const { captureRef } = await import("react-native-view-shot");
-      return { fileName, uri: await captureRef(view, { format: "png", result: "data-uri" }) };
+      if (!(view instanceof HTMLElement)) throw new Error("view is not an HTMLElement");
+      const { toPng } = await import("html-to-image");
+      return { fileName, uri: await toPng(view) };
     },
 
     persistImage: ({ fileName, uri }) => indexedDb.set(fileName, uri),

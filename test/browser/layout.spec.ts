@@ -12,6 +12,16 @@ const VIEWPORTS = [
 // 40 characters: the longest name that a place can have.
 const LONG_NAME = "Grandmother’s Wonderful Weatherworn Home";
 const PLACES = [{ ...NEWPORT, name: LONG_NAME }, DENVER];
+const SHARED_FIELDS = { placeId: NEWPORT.id, sceneId: "coastal", createdAt: NEWPORT.createdAt };
+const WIDGET = { ...SHARED_FIELDS, id: "widget", family: "medium" };
+const WALLPAPER = {
+  ...SHARED_FIELDS,
+  id: "pair",
+  placeName: LONG_NAME,
+  aspect: "9:19.5",
+  dayAssetUri: "day.png",
+  nightAssetUri: "night.png",
+};
 
 // `readyText` appears once the screen has its data. `prepare` and `seed` are optional.
 const SCREENS = [
@@ -44,6 +54,36 @@ const SCREENS = [
   { name: "Ambient brightness", path: "/settings/brightness", readyText: "60%" },
   { name: "Privacy", path: "/settings/privacy", readyText: "Search text" },
   { name: "Attribution", path: "/settings/attribution", readyText: "Sources" },
+  {
+    name: "Wallpaper studio",
+    path: "/wallpapers",
+    seed: { wallpapers: [WALLPAPER] },
+    readyText: "Save to Photos",
+  },
+  {
+    name: "Choose place",
+    path: "/wallpapers",
+    prepare: (page) => pressButton(page, /^Place /),
+    readyText: "Colorado",
+  },
+  {
+    name: "Saved wallpaper",
+    path: "/wallpapers/pair",
+    seed: { wallpapers: [WALLPAPER] },
+    readyText: "Delete pair",
+  },
+  {
+    name: "Widget setup with the offer",
+    path: "/widgets",
+    seed: { widgetConfigs: [WIDGET], preferences: { purchased: false } },
+    readyText: "°",
+  },
+  {
+    name: "Edit widget",
+    path: "/widgets/widget",
+    seed: { widgetConfigs: [WIDGET] },
+    readyText: "°",
+  },
 ];
 
 /** Runs in the page. Lists the text that crosses a side of the window or is truncated. */
@@ -52,6 +92,8 @@ function findOverflowingText() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const element = walker.currentNode.parentElement;
+    // A widget has a fixed size, so it truncates a long name by design.
+    if (element.closest("[data-testid^=widget-preview]")) continue;
     const { left, right } = element.getBoundingClientRect();
     const isOnScreen = right > 0 && left < innerWidth;
     const crossesEdge = left < -1 || right > innerWidth + 1;

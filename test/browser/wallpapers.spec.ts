@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { PNG } from "pngjs";
+import { pressButton } from "@/test/support/browser/controls";
 import { selectOption } from "@/test/support/browser/selectOption";
 import { DENVER, NEWPORT, TOKYO, TROMSO } from "@/test/support/seedPlaces";
 import { expect, test } from "./fixtures";
@@ -58,7 +59,7 @@ test.describe("at a pixel ratio of 3", () => {
     expect([day.width, day.height]).toEqual([1170, 2532]);
     expect([night.width, night.height]).toEqual([1170, 2532]);
     expect(getBrightness(day)).toBeGreaterThan(2 * getBrightness(night));
-    await page.getByRole("button", { name: "Back" }).click();
+    await pressButton(page, "Back");
     await expect(getSavedPair(page)).toBeVisible();
   });
 
@@ -126,9 +127,9 @@ test("deleting a pair says that Photos keeps its images, then removes it", async
 }) => {
   await app.open("/wallpapers", { places: [NEWPORT] });
   await getSaveButton(page).click();
-  await page.getByRole("button", { name: "Delete pair" }).click();
+  await pressButton(page, "Delete pair");
   await expect(page.getByText("The two images in Photos stay")).toBeVisible();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await pressButton(page, "Delete");
   await expect(page.getByText("None yet.")).toBeVisible();
 });
 
@@ -156,6 +157,6 @@ test("saving is locked until the purchase", async ({ page, app }) => {
   await expect(page.getByRole("img", { name: "Coastal by day" })).toBeVisible();
   await expect(getSaveButton(page)).toBeHidden();
 
-  await page.getByRole("button", { name: "Unlock for $4.99" }).click();
+  await pressButton(page, "Unlock for $4.99");
   await expect(getSaveButton(page)).toBeVisible();
 });

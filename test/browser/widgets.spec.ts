@@ -1,6 +1,7 @@
 import { WIDGET_FAMILIES } from "@/almanac/widgetConfig";
 import { selectWidget } from "@/glance/reader/selection";
 import { readPublishedDocument } from "@/test/support/browser/glanceDocument";
+import { openTab, pressButton } from "@/test/support/browser/controls";
 import { selectOption } from "@/test/support/browser/selectOption";
 import { resolveSurface } from "@/test/support/glance";
 import { DENVER, NEWPORT, TOKYO } from "@/test/support/seedPlaces";
@@ -32,7 +33,7 @@ async function readPublishedTexts(page) {
 }
 
 async function openWidgetSetup(page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await page.getByText("Widget setup").click();
 }
 
@@ -45,8 +46,8 @@ test("acceptance 9: a widget whose place is deleted shows the app's place", asyn
   await expect.poll(() => readPublishedTexts(page)).toContain("Denver");
 
   await page.getByText("Denver", { exact: true }).click();
-  await getButton(page, "Delete place").click();
-  await getButton(page, "Delete").click();
+  await pressButton(page, "Delete place");
+  await pressButton(page, "Delete");
 
   await expect.poll(() => readPublishedTexts(page)).toContain("Newport");
   expect(await readPublishedWidgets(page)).toMatchObject([{ name: "Follow app", placeId: null }]);
@@ -61,7 +62,7 @@ test("acceptance 11: switching to °F changes the widgets", async ({ page, app, 
 
   await page.getByText("Units and time").click();
   await page.getByText("°F", { exact: true }).click();
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
 
   await expect.poll(() => readPublishedTexts(page)).toContain("72°");
   await openWidgetSetup(page);
@@ -70,11 +71,11 @@ test("acceptance 11: switching to °F changes the widgets", async ({ page, app, 
 
 test("an added widget is listed and published", async ({ page, app }) => {
   await app.open("/widgets", { places: [NEWPORT, DENVER] });
-  await getButton(page, "Add widget").click();
+  await pressButton(page, "Add widget");
   await selectOption(page, "Place", "Denver");
   await selectOption(page, "Scene", "Desert");
   await selectOption(page, "Size", "Large");
-  await getButton(page, "Save widget").click();
+  await pressButton(page, "Save widget");
 
   await expect(getButton(page, "Edit Denver · Desert, Large")).toBeVisible();
   await expect
@@ -84,15 +85,15 @@ test("an added widget is listed and published", async ({ page, app }) => {
 
 test("leaving a new widget unsaved adds nothing", async ({ page, app }) => {
   await app.open("/widgets", SEED);
-  await getButton(page, "Add widget").click();
+  await pressButton(page, "Add widget");
   await expect(getButton(page, "Save widget")).toBeVisible();
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
   await expect(page.getByRole("button", { name: /^Edit / })).toHaveCount(1);
 });
 
 test("an edit outlasts a restart", async ({ page, app }) => {
   await app.open("/widgets", SEED);
-  await getButton(page, "Edit Denver, Small").click();
+  await pressButton(page, "Edit Denver, Small");
   await selectOption(page, "Place", "Follow app");
   await expect(getPreview(page, "small")).toContainText("Newport");
 
@@ -109,9 +110,9 @@ test("the editor previews every size", async ({ page, app, backend }) => {
 test("a deleted widget leaves the list and the published document", async ({ page, app }) => {
   await app.open("/widgets", SEED);
   await expect.poll(() => readPublishedWidgets(page)).toMatchObject([{ name: "Denver" }]);
-  await getButton(page, "Edit Denver, Small").click();
-  await getButton(page, "Delete widget").click();
-  await getButton(page, "Delete").click();
+  await pressButton(page, "Edit Denver, Small");
+  await pressButton(page, "Delete widget");
+  await pressButton(page, "Delete");
 
   await expect(page.getByText("Widgets follow the app’s place and scene.")).toBeVisible();
   await expect.poll(() => readPublishedWidgets(page)).toEqual([]);
@@ -131,6 +132,6 @@ test("a locked widget can be previewed", async ({ page, app }) => {
 test("a purchase unlocks the published widgets", async ({ page, app }) => {
   await app.open("/widgets", { ...SEED, preferences: { purchased: false } });
   await expect.poll(async () => (await readPublishedDocument(page))?.isPurchased).toBe(false);
-  await getButton(page, "Unlock for $4.99").click();
+  await pressButton(page, "Unlock for $4.99");
   await expect.poll(() => readPublishedTexts(page)).toContain("Denver");
 });

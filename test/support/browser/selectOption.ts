@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
+import { chooseRadio, pressButton } from "./controls";
 
 /** Opens the `SelectField` labelled `fieldLabel` and chooses an option. */
 export async function selectOption(page: Page, fieldLabel: string, optionLabel: string) {
-  await page.getByRole("button", { name: new RegExp(`^${fieldLabel} `) }).click();
-  await page.getByRole("dialog").getByText(optionLabel, { exact: true }).click();
+  await pressButton(page, new RegExp(`^${fieldLabel} `));
+  await chooseRadio(page, fieldLabel, optionLabel);
 }
