@@ -3,12 +3,21 @@ import { SCENE_IDS } from "@/almanac/sceneId";
 import { getGlanceDrawing, getGlancePalette, type ArtId } from "@/glance/art";
 import type { ResolvedNode } from "@/glance/layout";
 import { LAYOUTS, type LayoutId } from "@/glance/layouts/catalog";
+import type { Paint } from "@/scenes/drawing";
 import { getLayerState } from "@/scenes/layerState";
 import { buildTestDocument, resolveSurface } from "@/test/support/glance";
 import { NEWPORT } from "@/test/support/seedPlaces";
 import { HOUR_MS } from "@/utils/time";
 
 const HOUR_OFFSETS = [0, 29, 58, 139];
+
+function listGradientNumbers(paint: Paint): number[] {
+  if (paint.type === "solid") return [];
+  const offsets = paint.stops.map(({ offset }) => offset);
+  return paint.type === "linear"
+    ? [paint.x1, paint.y1, paint.x2, paint.y2, ...offsets]
+    : [paint.cx, paint.cy, paint.radius, ...offsets];
+}
 
 function buildDrawingCase(node: Extract<ResolvedNode, { kind: "drawing" }>) {
   const artId = node.artId as ArtId;
@@ -19,6 +28,7 @@ function buildDrawingCase(node: Extract<ResolvedNode, { kind: "drawing" }>) {
     .map(({ shapes, ...transform }) => ({
       ...transform,
       commandCounts: shapes.map(({ path }) => path.match(/[A-Z]/g)?.length ?? 0),
+      gradientNumbers: shapes.flatMap(({ paint }) => listGradientNumbers(paint)),
       colors: shapes
         .flatMap(({ paint }) => (paint.type === "solid" ? [{ ...paint, offset: 0 }] : paint.stops))
         .map(({ slot, opacity }) => ({ color: palette.colors[slot], opacity })),
