@@ -21,6 +21,9 @@ test.each(["ios", "android"] as const)(
   },
 );
 
-test.each(["package.json", "dev/package.json", "app.json"])("prebuild does not edit %s", (file) => {
-  expect(readFileSync(path.join(release.directory, file), "utf8")).toBe(readFileSync(file, "utf8"));
-});
+test.each(Object.entries(inject("originalConfigFiles")))(
+  "prebuild does not edit %s",
+  (file, expected) => {
+    expect(readFileSync(path.join(release.directory, file), "utf8")).toBe(expected);
+  },
+);

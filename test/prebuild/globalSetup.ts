@@ -1,6 +1,6 @@
 // Prebuilds both Expo roots in a temporary copy of the checkout.
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { TestProject } from "vitest/node";
@@ -15,10 +15,13 @@ export interface PrebuiltRoot {
 declare module "vitest" {
   interface ProvidedContext {
     roots: [release: PrebuiltRoot, dev: PrebuiltRoot];
+    /** The contents before the prebuild, by relative path. */
+    originalConfigFiles: Record<string, string>;
   }
 }
 
 const TEAM_ID = "ABCDE12345";
+const CONFIG_FILES = ["package.json", "dev/package.json", "app.json"];
 
 function copyCheckout(outputDirectory: string): void {
   const gitArguments = ["ls-files", "-z", "--cached", "--others", "--exclude-standard"];
@@ -55,6 +58,12 @@ export default function prebuildRoots(project: TestProject) {
   };
 
   copyCheckout(directory);
+  const configFiles = CONFIG_FILES.map((file) => [
+    file,
+    readFileSync(path.join(directory, file), "utf8"),
+  ]);
+  project.provide("originalConfigFiles", Object.fromEntries(configFiles));
+
   runPrebuild(release.directory, "");
   runPrebuild(dev.directory, dev.bundleId);
   project.provide("roots", [release, dev]);

@@ -7,6 +7,18 @@ export function readPlist(file: string) {
   return plist.parse(readFileSync(file, "utf8"));
 }
 
+function listMemberFileNames(parentDirectory: string, group, target: PBXNativeTarget) {
+  const excludedPaths = group.props.exceptions
+    .filter(({ props }) => props.target === target)
+    .flatMap(({ props }) => props.membershipExceptions);
+  return readdirSync(path.join(parentDirectory, group.props.path), {
+    recursive: true,
+    encoding: "utf8",
+  })
+    .filter((file) => !excludedPaths.some((excludedPath) => file.startsWith(excludedPath)))
+    .map((file) => path.basename(file));
+}
+
 /** Opens one target of the Xcode project that prebuild generated in `rootDirectory`. */
 export function openTarget(rootDirectory: string, targetName: string) {
   const iosDirectory = path.join(rootDirectory, "ios");
@@ -32,9 +44,8 @@ export function openTarget(rootDirectory: string, targetName: string) {
       .getResourcesBuildPhase()
       .props.files.map((file) => path.basename(file.props.fileRef.props.path)),
     /** The names of the files that the target receives from directories under targets/. */
-    synchronizedFileNames: target.props.fileSystemSynchronizedGroups
-      .map((group) => path.join(iosDirectory, targetsGroup.props.path, group.props.path))
-      .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
-      .map((entry) => entry.name),
+    synchronizedFileNames: target.props.fileSystemSynchronizedGroups.flatMap((group) =>
+      listMemberFileNames(path.join(iosDirectory, targetsGroup.props.path), group, target),
+    ),
   };
 }
