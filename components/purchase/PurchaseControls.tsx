@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { usePreference } from "@/contexts/usePreferences";
 import { useLockedFeatures, useOffer, usePurchaseActions } from "@/contexts/usePurchase";
 import { AppText } from "../AppText";
@@ -11,7 +12,6 @@ import {
   PENDING_TEXT,
   STORE_UNREACHABLE_TEXT,
 } from "./purchaseText";
-import { StatusText } from "./StatusText";
 
 /** Requires billing to be available. */
 export function PurchaseControls() {
@@ -19,16 +19,23 @@ export function PurchaseControls() {
   const features = formatFeatureList(useLockedFeatures());
   const { offer, retryOffer } = useOffer();
   const { outcome, isInProgress, buyUnlock, restorePurchase } = usePurchaseActions();
+  const outcomeText = outcome && describeOutcome(outcome, isPurchased);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (outcomeText && !isInProgress) AccessibilityInfo.announceForAccessibility(outcomeText);
+  }, [outcomeText, isInProgress]);
 
   function getStatusText(): string | null {
     if (isInProgress) return "Waiting for the store…";
-    if (outcome) return describeOutcome(outcome, isPurchased);
+    if (outcomeText) return outcomeText;
     if (isPurchased) return null;
     if (!offer) return "Getting the price…";
     if (offer.isPending) return PENDING_TEXT;
     return offer.price === null ? STORE_UNREACHABLE_TEXT : null;
   }
 
+  const statusText = getStatusText();
   return (
     <View style={styles.section}>
       <ValueRow label="Purchase" value={isPurchased ? "Unlocked" : "Not purchased"} />
@@ -46,7 +53,7 @@ export function PurchaseControls() {
         />
       )}
       <TextButton label="Restore purchase" disabled={isInProgress} onPress={restorePurchase} />
-      <StatusText text={getStatusText()} />
+      {statusText !== null && <AppText role="status">{statusText}</AppText>}
     </View>
   );
 }

@@ -1,14 +1,16 @@
 import { getMoonState, SYNODIC_MONTH_DAYS } from "@/almanac/sky/moon";
 import type { Observer } from "@/almanac/sky/observer";
 import { getSunState } from "@/almanac/sky/sun";
+import { toRadians } from "@/utils/math";
 import { DAY_MS, getDayStart, getLocalNoon, MINUTE_MS, type IsoDate } from "@/utils/time";
 
 // Beyond these elevations of the sun, no golden hour or twilight tints the scene.
 const MIN_DAY_ELEVATION_DEG = 19;
 const MAX_NIGHT_ELEVATION_DEG = -12;
 
-// Above the landscape and well below the Lock Screen's clock.
-const PREFERRED_ELEVATION_DEG = 35;
+// The sine of the azimuth, for a mid-morning sun. At noon it would stand behind the subject.
+const PREFERRED_SUN_EASTING = 0.7;
+const PREFERRED_MOON_ELEVATION_DEG = 35;
 
 const SAMPLE_STEP_MS = 30 * MINUTE_MS;
 const MAX_MONTH_COUNT = 13;
@@ -29,20 +31,20 @@ function findInstants(startTime: number, isMatch: (instant: number) => boolean):
   throw new Error(`No instant matches within ${MAX_MONTH_COUNT} lunar months of ${startTime}`);
 }
 
-function selectByElevation(instants: number[], getElevationDeg: (instant: number) => number) {
-  const getErrorDeg = (instant: number) =>
-    Math.abs(getElevationDeg(instant) - PREFERRED_ELEVATION_DEG);
-  return instants.reduce((best, next) => (getErrorDeg(next) < getErrorDeg(best) ? next : best));
+function selectClosest(instants: number[], target: number, getValue: (instant: number) => number) {
+  const getDistance = (instant: number) => Math.abs(getValue(instant) - target);
+  return instants.reduce((best, next) => (getDistance(next) < getDistance(best) ? next : best));
 }
 
 /** Returns an instant of full daylight on `date`, or in a later month when `date` has none. */
 export function getDayInstant(observer: Observer, date: IsoDate): number {
-  const getSunElevationDeg = (instant: number) => getSunState(observer, instant).elevationDeg;
   const instants = findInstants(
     getDayStart(date, observer.timezone),
-    (instant) => getSunElevationDeg(instant) >= MIN_DAY_ELEVATION_DEG,
+    (instant) => getSunState(observer, instant).elevationDeg >= MIN_DAY_ELEVATION_DEG,
   );
-  return selectByElevation(instants, getSunElevationDeg);
+  const getEasting = (instant: number) =>
+    Math.sin(toRadians(getSunState(observer, instant).azimuthDeg));
+  return selectClosest(instants, PREFERRED_SUN_EASTING, getEasting);
 }
 
 /** Returns an instant of full darkness in the night after `date`, with the moon up if it rises. */
@@ -51,5 +53,6 @@ export function getNightInstant(observer: Observer, date: IsoDate): number {
     getLocalNoon(date, observer.timezone),
     (instant) => getSunState(observer, instant).elevationDeg <= MAX_NIGHT_ELEVATION_DEG,
   );
-  return selectByElevation(instants, (instant) => getMoonState(observer, instant).elevationDeg);
+  const getElevationDeg = (instant: number) => getMoonState(observer, instant).elevationDeg;
+  return selectClosest(instants, PREFERRED_MOON_ELEVATION_DEG, getElevationDeg);
 }
