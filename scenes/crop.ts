@@ -29,6 +29,8 @@ const HEADER_CLEARANCE = { full: 54, glance: 5 };
 const MAX_SKY_BAND_WIDTH = 600;
 /** Exceeds the radius of the sun and of the moon. */
 const SKY_BAND_MARGIN = 40;
+/** Keeps the sun and the moon out of the darker half of the sidebar scrim's fade. */
+const SIDEBAR_CLEARANCE = 130;
 
 function getViewBottom(subject: Rect, frame: Frame): number {
   return frame.detail === "glance" ? subject.y + subject.height : STAGE_HEIGHT;
@@ -71,7 +73,7 @@ function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): 
 }
 
 function getSkyBand(view: Rect, horizonY: number, { header, sidebar }: TextLayout): Rect {
-  const freeLeft = sidebar ? sidebar.x + sidebar.width + SKY_BAND_MARGIN : view.x;
+  const freeLeft = sidebar ? sidebar.x + sidebar.width + SIDEBAR_CLEARANCE : view.x;
   const right = Math.min(
     view.x + view.width - SKY_BAND_MARGIN,
     (STAGE_WIDTH + MAX_SKY_BAND_WIDTH) / 2,

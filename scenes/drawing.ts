@@ -111,6 +111,13 @@ export interface Motion {
   isWindDriven?: boolean;
 }
 
+/** Scrolls a periodic pattern along the layer's y axis, endlessly. Only the phone plays it. */
+export interface Fall {
+  /** One period of the pattern. */
+  distance: number;
+  durationMs: number;
+}
+
 /** Shapes under one transform: `translate(x, y) rotate(rotationDeg) scale(scaleX, scaleY)`. */
 export interface Layer {
   shapes: Shape[];
@@ -128,6 +135,7 @@ export interface Layer {
   shapeIndex?: Binding;
   /** Nested animations, outermost first. */
   motions?: Motion[];
+  fall?: Fall;
   /** Visible only during its animation, as lightning is. Absent from "glance" drawings. */
   isTransient?: boolean;
 }

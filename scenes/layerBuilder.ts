@@ -89,7 +89,7 @@ export function buildLayer(
   isGlance: boolean,
 ): Layer | null {
   if (fills.length === 0 || (isGlance && options.isTransient)) return null;
-  const { pivot = view, motions, ...bindings } = options;
+  const { pivot = view, motions, fall, ...bindings } = options;
   const cullingBox = getCullingBox(options, view);
   const shapes: Shape[] = [];
   const boxes: Box[] = [];
@@ -97,7 +97,9 @@ export function buildLayer(
   for (const { outlines, paint } of fills) {
     let path = "";
     for (const outline of outlines) {
-      const projected = cullOutline(outline, cullingBox).map(({ x, y, isControl }) => ({
+      const visible = cullOutline(outline, cullingBox);
+      if (visible.length === 0) continue;
+      const projected = visible.map(({ x, y, isControl }) => ({
         x: (x - pivot.x) * scale,
         y: (y - pivot.y) * scale,
         isControl,
@@ -120,6 +122,7 @@ export function buildLayer(
     x: projectOffset(options.x, pivot.x - view.x, scale),
     y: projectOffset(options.y, pivot.y - view.y, scale),
     motions: isGlance ? undefined : motions?.map((motion) => projectMotion(motion, scale)),
+    fall: fall && !isGlance ? { ...fall, distance: fall.distance * scale } : undefined,
     shapes,
     bounds: getBounds(boxes),
   };

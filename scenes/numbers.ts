@@ -19,7 +19,9 @@ function getWindSlant(weather: WeatherState | null, latitude: number): number {
   const rightward = -getRightwardComponent(windDirDeg ?? DEFAULT_WIND.windDirDeg, latitude);
   // A wind along the line of sight keeps half of its strength, so that a gale never looks calm.
   const strength = getFraction(windKph, 0, GALE_KPH) * lerp(0.5, 1, Math.abs(rightward));
-  return (rightward < 0 ? -1 : 1) * Math.max(strength, getWeatherLook(weather).minWind ?? 0);
+  // Each change of slant redraws the rain, so small changes are rounded away.
+  const rounded = Math.ceil(strength * 10) / 10;
+  return (rightward < 0 ? -1 : 1) * Math.max(rounded, getWeatherLook(weather).minWind ?? 0);
 }
 
 export function getWeatherNumbers(weather: WeatherState | null, latitude: number): WeatherNumbers {

@@ -1,5 +1,5 @@
 // Turns outlines into the path strings of a `Shape`.
-import { getMidpoint, type Box, type Outline, type Point } from "./kit/outline";
+import { getBox, getMidpoint, type Box, type Outline, type Point } from "./kit/outline";
 
 /** Bit mask of the sides of `box` that `point` lies beyond. */
 function getOutcode({ x, y }: Point, box: Box): number {
@@ -13,8 +13,12 @@ function getOutcode({ x, y }: Point, box: Box): number {
 
 /** Removes each point that lies beyond one side of `box` together with both of its neighbors. */
 export function cullOutline(outline: Outline, box: Box): Outline {
+  const { left, top, right, bottom } = getBox(outline);
+  if (right < box.left || left > box.right || bottom < box.top || top > box.bottom) return [];
+  if (left >= box.left && right <= box.right && top >= box.top && bottom <= box.bottom)
+    return outline;
+
   const outcodes = outline.map((point) => getOutcode(point, box));
-  if (outcodes.reduce((common, outcode) => common & outcode, 15) !== 0) return [];
   let previousOutcode = 0;
   return outline.filter((_, index) => {
     const outcode = outcodes[index] ?? 0;

@@ -1,19 +1,55 @@
 // What a renderer needs in order to play a drawing as separate still and moving views.
-import type { Drawing, Layer, Rect, SceneNumbers } from "./drawing";
+import { toRadians } from "@/utils/math";
+import type { Drawing, Fall, Layer, Motion, Rect, SceneNumbers } from "./drawing";
 import { getBox, transformOutline } from "./kit/outline";
 import { createRect } from "./kit/primitives";
 import { getLayerState } from "./layerState";
 
-/** Keeps each moving layer alone, and collects consecutive still layers in an array. */
-export function groupStillLayers(layers: Layer[]): (Layer | Layer[])[] {
-  const groups: (Layer | Layer[])[] = [];
-  for (const layer of layers) {
+/** The layers that one view draws. */
+export type LayerGroup =
+  | { type: "still"; layers: Layer[] }
+  | { type: "falling"; layers: Layer[]; fall: Fall }
+  | { type: "moving"; layer: Layer };
+
+// The end of an iteration wakes the main thread, and one fall of rain lasts under half a second.
+const FALLS_PER_ITERATION = 10;
+const JUMP_FRACTION = 0.00001;
+
+/** Joins consecutive layers that are still, or that fall at the same speed. */
+export function groupLayers(layers: Layer[]): LayerGroup[] {
+  const groups: LayerGroup[] = [];
+  layers.forEach((layer, index) => {
     const lastGroup = groups[groups.length - 1];
-    if (layer.motions) groups.push(layer);
-    else if (Array.isArray(lastGroup)) lastGroup.push(layer);
-    else groups.push([layer]);
-  }
+    const hasSameFall = layer.fall?.durationMs === layers[index - 1]?.fall?.durationMs;
+    if (layer.motions) groups.push({ type: "moving", layer });
+    else if (lastGroup && lastGroup.type !== "moving" && hasSameFall) lastGroup.layers.push(layer);
+    else if (layer.fall) groups.push({ type: "falling", layers: [layer], fall: layer.fall });
+    else groups.push({ type: "still", layers: [layer] });
+  });
   return groups;
+}
+
+/** Returns the motion of a fall at a slant, and the bounds that cover `drawing` throughout it. */
+export function getFallPlayback(
+  fall: Fall,
+  slantDeg: number,
+  drawing: Drawing,
+): { motion: Motion; bounds: Rect } {
+  const x = Math.round(-fall.distance * Math.sin(toRadians(slantDeg)));
+  const y = Math.round(fall.distance * Math.cos(toRadians(slantDeg)));
+  const keyframes = Array.from({ length: FALLS_PER_ITERATION }).flatMap((_, index) => [
+    { at: index / FALLS_PER_ITERATION + JUMP_FRACTION },
+    { at: (index + 1) / FALLS_PER_ITERATION, x, y },
+  ]);
+  return {
+    motion: { durationMs: fall.durationMs * FALLS_PER_ITERATION, easing: "linear", keyframes },
+    bounds: {
+      x: Math.min(0, -x),
+      y: -y,
+      width: Math.ceil(drawing.width) + Math.abs(x),
+      height: Math.ceil(drawing.height) + y,
+    },
+  };
 }
 
 /** Returns the part of the drawing that `layers` cover, in whole points; null when it is empty. */

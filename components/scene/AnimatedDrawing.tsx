@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import type { Drawing, Palette, SceneNumbers } from "@/scenes/drawing";
-import { groupStillLayers } from "@/scenes/playback";
+import { getVisibleBounds, groupLayers, type LayerGroup } from "@/scenes/playback";
+import { CroppedLayers } from "./CroppedLayers";
+import { FallingLayers } from "./FallingLayers";
 import { MovingLayer } from "./MovingLayer";
 import { PaletteContext } from "./PaletteContext";
-import { StillLayers } from "./StillLayers";
 
 interface AnimatedDrawingProps {
   drawing: Drawing;
@@ -18,22 +19,32 @@ export default function AnimatedDrawing({
   numbers,
   isPlaying,
 }: AnimatedDrawingProps) {
-  const groups = useMemo(() => groupStillLayers(drawing.layers), [drawing]);
-  return (
-    <PaletteContext value={palette}>
-      {groups.map((group, index) =>
-        Array.isArray(group) ? (
-          <StillLayers
-            key={index}
-            layers={group}
-            drawing={drawing}
-            palette={palette}
-            numbers={numbers}
-          />
-        ) : (
-          <MovingLayer key={index} layer={group} numbers={numbers} isPlaying={isPlaying} />
-        ),
-      )}
-    </PaletteContext>
-  );
+  const groups = useMemo(() => groupLayers(drawing.layers), [drawing]);
+
+  function renderGroup(group: LayerGroup, index: number) {
+    if (group.type === "moving") {
+      return (
+        <MovingLayer key={index} layer={group.layer} numbers={numbers} isPlaying={isPlaying} />
+      );
+    }
+    const { layers } = group;
+    if (group.type === "falling") {
+      return (
+        <FallingLayers
+          key={index}
+          layers={layers}
+          fall={group.fall}
+          drawing={drawing}
+          numbers={numbers}
+          isPlaying={isPlaying}
+        />
+      );
+    }
+    const bounds = getVisibleBounds(layers, numbers, drawing);
+    return (
+      bounds && <CroppedLayers key={index} layers={layers} bounds={bounds} numbers={numbers} />
+    );
+  }
+
+  return <PaletteContext value={palette}>{groups.map(renderGroup)}</PaletteContext>;
 }

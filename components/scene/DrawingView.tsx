@@ -12,10 +12,11 @@ interface DrawingViewProps {
 
 /** A still drawing, scaled to cover `width` and `height`, which default to its own size. */
 export function DrawingView({ drawing, palette, numbers, width, height }: DrawingViewProps) {
+  // A native `Svg` truncates its size, which would leave a gap beside a fractional screen width.
   return (
     <Svg
-      width={width ?? drawing.width}
-      height={height ?? drawing.height}
+      width={Math.ceil(width ?? drawing.width)}
+      height={Math.ceil(height ?? drawing.height)}
       viewBox={`0 0 ${drawing.width} ${drawing.height}`}
       preserveAspectRatio="xMidYMid slice"
     >

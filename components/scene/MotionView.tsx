@@ -6,9 +6,9 @@ import type { Keyframe, Motion } from "@/scenes/drawing";
 interface MotionViewProps {
   motion: Motion;
   /** Divides the duration. A negative rate plays the keyframes in reverse. */
-  playbackRate: number;
+  playbackRate?: number;
   isPlaying: boolean;
-  transformOrigin: ViewStyle["transformOrigin"];
+  transformOrigin?: ViewStyle["transformOrigin"];
   children: ReactNode;
 }
 
@@ -41,13 +41,14 @@ function toAnimationKeyframes(keyframes: Keyframe[]): CSSAnimationKeyframes<View
 /** Plays `motion` as a CSS animation, which runs without JavaScript or React commits. */
 export function MotionView({
   motion,
-  playbackRate,
+  playbackRate = 1,
   isPlaying,
   transformOrigin,
   children,
 }: MotionViewProps) {
   const animationName = useMemo(() => toAnimationKeyframes(motion.keyframes), [motion]);
   const style: CSSStyle<ViewStyle> = {
+    flex: 1,
     transformOrigin,
     animationName,
     animationDuration: motion.durationMs / Math.abs(playbackRate),

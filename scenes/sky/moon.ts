@@ -1,11 +1,12 @@
 import type { Canvas } from "../canvas";
 import { bindNumber, bindOpacity, NIGHT_SKY_OPACITIES } from "../kit/bindings";
 import { drawGlow } from "../kit/lamps";
+import { parseOutlines } from "../kit/outline";
 import { createSolid } from "../kit/paint";
 import { createEllipse } from "../kit/primitives";
 import { SLOTS } from "../materials";
 import { bindBodyPosition, getBodyRadius } from "./bodyPosition";
-import { createPhaseOutlines, MARIA, projectFeatures } from "./moonSurface";
+import { createPhaseOutlines, MARIA, projectOntoDisc } from "./moonSurface";
 
 const ABOVE_HORIZON_OPACITY = bindOpacity("moonY", -0.08, -0.02);
 
@@ -50,6 +51,7 @@ export function drawMoon(canvas: Canvas): void {
         canvas.fill(phase, SLOTS.moon),
       ),
   );
+  const maria = parseOutlines(MARIA).map((mare) => projectOntoDisc(mare, pivot, radius));
   // The maria have the color of the earthlit disc, so they show only on the lit part.
   canvas.addLayer(
     {
@@ -57,10 +59,6 @@ export function drawMoon(canvas: Canvas): void {
       opacities: [...opacities, bindOpacity("moonIllumination", 0.1, 0.5)],
       rotationDeg: bindNumber("moonNorthAngleDeg"),
     },
-    () =>
-      canvas.fill(
-        projectFeatures(MARIA, pivot, radius, canvas.isGlance ? 4 : 5),
-        createSolid(SLOTS.haze, 0.24),
-      ),
+    () => canvas.fill(maria, createSolid(SLOTS.haze, 0.24)),
   );
 }

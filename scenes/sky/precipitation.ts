@@ -1,6 +1,6 @@
 import { toRadians } from "@/utils/math";
 import type { Canvas } from "../canvas";
-import type { Binding, Motion } from "../drawing";
+import type { Binding } from "../drawing";
 import { bindNumber, bindOpacity } from "../kit/bindings";
 import { parseOutlines, transformOutline } from "../kit/outline";
 import { createSolid } from "../kit/paint";
@@ -19,15 +19,18 @@ interface ParticleField {
 }
 
 const MAX_SLANT_DEG = 20;
+/** Shared by both rain fields, so that one view scrolls them. */
+const RAIN_SPEED = 680;
 const TILES_PER_VIEW = 4;
-const PHONE_FIELD_WIDTH = 850;
+/** In points. */
+const PHONE_FIELD_WIDTH = 635;
 /** Below this many points per stage unit, particles are drawn at half size. */
 const SMALL_CROP_SCALE = 0.38;
 
 /** Draws a vertically periodic field that covers the view at every slant, and falls by one period. */
 function drawParticleField(canvas: Canvas, field: ParticleField): void {
   const { view, scale, isGlance } = canvas;
-  const random = createRandom(field.speed);
+  const random = createRandom(field.countPerTile);
   const pivot = { x: view.x + view.width / 2, y: view.y + view.height / 2 };
   const slantRad = toRadians(MAX_SLANT_DEG);
   const width = view.width * Math.cos(slantRad) + view.height * Math.sin(slantRad);
@@ -36,7 +39,9 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
   const period = roundToPoint(height / TILES_PER_VIEW);
   // One more tile waits above the view, unless the field never moves.
   const tileCount = isGlance ? TILES_PER_VIEW : TILES_PER_VIEW + 1;
-  const count = Math.round(field.countPerTile * (isGlance ? 0.28 : width / PHONE_FIELD_WIDTH));
+  const count = Math.round(
+    field.countPerTile * (isGlance ? 0.28 : (width * scale) / PHONE_FIELD_WIDTH),
+  );
   const variants = parseOutlines(field.particles);
   const particleScale = (scale < SMALL_CROP_SCALE ? 0.5 : 1) / scale;
 
@@ -50,13 +55,9 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
       );
     },
   );
-  const fall: Motion = {
-    durationMs: (period / field.speed) * 1000,
-    easing: "linear",
-    keyframes: [{ at: 0 }, { at: 1, y: period }],
-  };
+  const fall = { distance: period, durationMs: (period / field.speed) * 1000 };
   const rotationDeg = bindNumber("windSlant", 0, -MAX_SLANT_DEG);
-  canvas.addLayer({ pivot, rotationDeg, opacities: [field.intensity], motions: [fall] }, () =>
+  canvas.addLayer({ pivot, rotationDeg, opacities: [field.intensity], fall }, () =>
     canvas.fill(particles, createSolid(SLOTS.precipitation, field.opacity)),
   );
 }
@@ -65,14 +66,14 @@ export function drawRain(canvas: Canvas): void {
   drawParticleField(canvas, {
     particles: "M0-16 1 0 0 0 M0-22 1 0 0 0 M0-28 1 0 0 0",
     countPerTile: 76,
-    speed: 520,
+    speed: RAIN_SPEED,
     opacity: 0.6,
     intensity: bindOpacity("rainIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
     particles: "M0-44 1 0 0 0 M0-62 1.5 0 0 0",
     countPerTile: 44,
-    speed: 900,
+    speed: RAIN_SPEED,
     opacity: 0.55,
     intensity: bindOpacity("rainIntensity", 0.5, 0.9),
   });

@@ -26,13 +26,13 @@ export function drawStars(canvas: Canvas): void {
   const createPaint = (opacities: number[]) =>
     createVerticalGradient(view.y, horizonY, createFadeStops(SLOTS.star, opacities));
 
-  const faintStars = scatterStars(isGlance ? 36 : Math.round(Math.sqrt(view.width) * 4.6)).map(
-    ({ x, y }) => createDiamond(x, y, random(0.55, 1.25) / scale),
-  );
+  const faintStars = scatterStars(
+    isGlance ? 36 : Math.round(Math.sqrt(view.width * scale) * 5.2),
+  ).map(({ x, y }) => createDiamond(x, y, random(0.55, isGlance ? 0.85 : 1.25) / scale));
   canvas.addLayer({ opacities: NIGHT_SKY_OPACITIES }, () =>
     canvas.fill(
       faintStars,
-      createPaint(text.header ? [0.42, 0.38, 0.34, 0.15] : [0.6, 0.6, 0.5, 0.15]),
+      createPaint(text.header ? [0.38, 0.32, 0.27, 0.15] : [0.6, 0.6, 0.5, 0.15]),
     ),
   );
 

@@ -50,8 +50,9 @@ function drawThrift(canvas: Canvas): void {
   );
 }
 
-/** The dark foreground: boulders, marram grass and sea thrift. */
+/** The dark foreground: boulders, marram grass and sea thrift. A glance crop ends above it. */
 export function drawDune(canvas: Canvas): void {
+  if (canvas.isGlance) return;
   drawRocks(
     canvas,
     [
@@ -68,5 +69,5 @@ export function drawDune(canvas: Canvas): void {
     [closeLine(CREST, STAGE_HEIGHT + 1), ...createGrass(canvas, scatterTufts(50))],
     createVerticalGradient(880, 990, [dune.lit, dune.shade]),
   );
-  if (!canvas.isGlance) drawThrift(canvas);
+  drawThrift(canvas);
 }

@@ -50,7 +50,7 @@ describe.each(SCENE_IDS)("%s", (sceneId) => {
 
   test("has no motion in a glance crop", () => {
     const { layers } = getSceneDrawing(sceneId, SAMPLE_FRAMES.watch);
-    expect(layers.filter((layer) => layer.motions || layer.isTransient)).toEqual([]);
+    expect(layers.filter((layer) => layer.motions || layer.fall || layer.isTransient)).toEqual([]);
   });
 
   test.each(SAMPLE_CROPS)("keeps its subject inside the %s crop", (crop) => {

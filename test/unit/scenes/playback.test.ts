@@ -1,18 +1,34 @@
 import { expect, test } from "vitest";
 import { bindNumber } from "@/scenes/kit/bindings";
-import { getVisibleBounds, getWindPlaybackRate, groupStillLayers } from "@/scenes/playback";
+import {
+  getFallPlayback,
+  getVisibleBounds,
+  getWindPlaybackRate,
+  groupLayers,
+} from "@/scenes/playback";
 
 const DRAWING = { width: 100, height: 100 };
 const STILL = { shapes: [], bounds: { x: 10, y: 10, width: 20, height: 20 } };
 const MOVING = { ...STILL, motions: [] };
 
-test("consecutive still layers form one group", () => {
-  expect(groupStillLayers([STILL, STILL, MOVING, MOVING, STILL])).toEqual([
-    [STILL, STILL],
-    MOVING,
-    MOVING,
-    [STILL],
+test("a moving layer separates groups of still layers", () => {
+  expect(groupLayers([STILL, STILL, MOVING, STILL])).toEqual([
+    { type: "still", layers: [STILL, STILL] },
+    { type: "moving", layer: MOVING },
+    { type: "still", layers: [STILL] },
   ]);
+});
+
+test("layers that fall at the same speed form one group", () => {
+  const snow = { ...STILL, fall: { distance: 20, durationMs: 5000 } };
+  const rain = { ...STILL, fall: { distance: 20, durationMs: 400 } };
+  const groups = groupLayers([snow, rain, rain, STILL]);
+  expect(groups.map((group) => group.layers)).toEqual([[snow], [rain, rain], [STILL]]);
+});
+
+test("a slanted fall extends above the drawing and to its windward side", () => {
+  const { bounds } = getFallPlayback({ distance: 20, durationMs: 400 }, -30, DRAWING);
+  expect(bounds).toEqual({ x: -10, y: -17, width: 110, height: 117 });
 });
 
 test("visible bounds follow a bound offset and end at the drawing's edge", () => {
