@@ -11,7 +11,7 @@ export interface Landscape {
   materials: Record<string, Material>;
   /** Where the sky gradient ends and the sun sets. `draw` must cover everything below it. */
   horizonY: number;
-  /** Stays inside every crop, and below the text. A "glance" crop ends at its bottom edge. */
+  /** Stays inside every crop, and clear of the text. A "glance" crop ends at its bottom edge. */
   subject: Rect;
   /** Draws behind the sun, the moon and the clouds: an aurora, the Milky Way. */
   drawSky?: (canvas: Canvas) => void;

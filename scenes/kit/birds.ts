@@ -16,7 +16,7 @@ const BIRD =
   "M-50-4Q-34-19-22-18Q-10-15 0-3Q10-16 23-20Q35-21 50-8Q34-14 24-11Q13-6 5 5L0 9-5 5Q-13-5-23-9Q-34-11-50-4";
 
 /** Two wingbeats, then a glide. */
-function createFlapMotion(durationMs: number): Motion {
+export function createFlapMotion(durationMs: number): Motion {
   const downstroke = { scaleY: -0.35, scaleX: 0.92 };
   const keyframes = [
     { at: 0 },

@@ -81,3 +81,20 @@ export function createCircuitMotion(radiusX: number, radiusY: number, durationMs
   });
   return { ...orbit, keyframes };
 }
+
+/** A running bird: pauses, runs to the offset `endX`, pauses, turns around and runs back. */
+export function createDartMotion(endX: number, durationMs: number): Motion {
+  const keyframes = [
+    { at: 0 },
+    { at: 0.2 },
+    { at: 0.28, x: endX },
+    { at: 0.55, x: endX },
+    { at: 0.56, x: endX, scaleX: -1 },
+    { at: 0.68, x: endX, scaleX: -1 },
+    { at: 0.76, scaleX: -1 },
+    { at: 0.92, scaleX: -1 },
+    { at: 0.93 },
+    { at: 1 },
+  ];
+  return { durationMs, easing: "ease-in-out", keyframes };
+}

@@ -99,7 +99,7 @@ export const KEY_LIGHTS = {
     skyMiddle: "#10224a",
     skyLower: "#193362",
     skyHorizon: "#2f5284",
-    lit: "#6580b8",
+    lit: "#607ec6",
     shade: "#212e5c",
     haze: "#213d6b",
     water: "#091a3a",

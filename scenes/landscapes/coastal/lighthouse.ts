@@ -24,6 +24,8 @@ const TOWER = "M-23 0-23-9-20-11-13-118-17-126 17-126 13-118 20-11 23-9 23 0Q0 4
 const BANDS_AND_DOME = `M-18.4-36Q0-33 18.4-36L16.9-58Q0-56-16.9-58 M-15.5-80Q0-79 15.5-80L14.1-101-14.1-101
   M-13.5-153Q-11-165 0-167Q11-165 13.5-153`;
 const LANTERN = "M-10-153 10-153 10-133-10-133";
+const LANTERN_PANES = `M-9.6-152-4.4-152-4.4-134-9.6-134 M-3.5-152 3.5-152 3.5-134-3.5-134
+  M4.4-152 9.6-152 9.6-134 4.4-134`;
 const WINDOWS = "M-2.4-63-2.4-71Q0-75 2.4-71L2.4-63 M-2-106-2-112Q0-115.5 2-112L2-106";
 const IRONWORK = `M-21-129 21-129 20-125.5-20-125.5 M-11-134 11-134 11-128-11-128 M-14.5-154.5 14.5-154.5 13-152-13-152
   M-11-153-9.6-153-9.6-133-11-133 M9.6-153 11-153 11-133 9.6-133 M-4.4-153-3.5-153-3.5-133-4.4-133 M3.5-153 4.4-153 4.4-133 3.5-133
@@ -56,7 +58,7 @@ export function drawKeepersHouse(canvas: Canvas): void {
 export function drawBeam(canvas: Canvas): void {
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () => {
     drawGlow(canvas, { ...LAMP, radius: 70, opacity: 0.75 });
-    canvas.fill(transformPath(LANTERN + WINDOWS, BASE), createSolid(SLOTS.lampCore, 0.88));
+    canvas.fill(transformPath(LANTERN_PANES + WINDOWS, BASE), SLOTS.lampCore);
   });
   const opacities = [...LAMP_OPACITIES, bindNumber("darkness", 0.65, 1)];
   const paint = createRadialGradient(LAMP, BEAM_LENGTH, [

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { SCENE_IDS } from "@/almanac/sceneId";
 import { getSamplePicture, SAMPLE_CROPS, SAMPLE_FRAMES } from "@/dev/contactSheets/samples";
