@@ -23,7 +23,6 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("expo-network", () => ({
   ...jest.requireActual("expo-network"),
   getNetworkStateAsync: async () => ({ isConnected: false }),
@@ -36,5 +35,9 @@ jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `ebbsky://${path}`,
 }));
+// Metro resolves this entry to its source. Jest would select a build that has lost its worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 // It connects to Metro's development server.
 jest.mock("@expo/metro-runtime", () => ({}));
