@@ -1,4 +1,5 @@
 // A snowy horn mirrored in a still lake, with a log cabin and its jetty on a wooded point.
+import { createReflectionCanvas } from "../kit/reflection";
 import { drawGlitter } from "../kit/water";
 import type { Landscape } from "../landscape";
 import { drawCabin, drawCabinSmoke, drawJetty, drawMirroredLamplight } from "./lake/cabin";
@@ -7,7 +8,7 @@ import { FAR_SHORE_Y, HORIZON_Y, ISLET_Y, JETTY_Y, MATERIALS, POINT_Y } from "./
 import { drawFarRidge, drawHorn, drawSideRanges, drawValleyMist } from "./lake/mountains";
 import { drawNearBank } from "./lake/nearBank";
 import { drawFarShore, drawIslet, drawWoodedPoint } from "./lake/shores";
-import { createReflectionCanvas, drawMirroredSky, drawWaterSurface } from "./lake/water";
+import { drawMirroredSky, drawWaterSurface } from "./lake/water";
 
 export const lake: Landscape = {
   materials: MATERIALS,
