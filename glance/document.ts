@@ -6,6 +6,9 @@ import { HEIGHT_UNITS, SPEED_UNITS, TEMP_UNITS } from "@/utils/units";
 
 export const GLANCE_VERSION = 1;
 
+/** The value of a flag. Layouts test only for its presence. */
+export const FLAG = "true";
+
 const integerSchema = v.pipe(v.number(), v.integer());
 
 /** Display text, a number for a drawing or a gauge, or the rows of a `repeat` node. */

@@ -2,11 +2,12 @@ import type { GlancePlace } from "../document";
 import { createBuildContext, type PlaceInput, type YieldThread } from "./context";
 import { buildMoonEventTrack, buildMoonPhaseTrack } from "./moonTracks";
 import { buildLightTrack, buildPositionTracks, sampleMoments } from "./sceneTracks";
+import { buildStatusTrack } from "./statusTrack";
 import { buildSunTrack } from "./sunTrack";
 import { buildTideCurve } from "./tideCurve";
 import { buildTideTrack } from "./tideTrack";
 import { toTrackMinutes } from "./tracks";
-import { buildForecastTrack, buildWeatherTrack } from "./weatherTracks";
+import { buildConditionTrack, buildForecastTrack, buildReadingTrack } from "./weatherTracks";
 
 export async function buildPlace(
   input: PlaceInput,
@@ -23,7 +24,9 @@ export async function buildPlace(
     startTime: context.startTime,
     endTime: context.endTime,
     spanTracks: [
-      await buildWeatherTrack(context),
+      await buildStatusTrack(context),
+      await buildReadingTrack(context),
+      await buildConditionTrack(context),
       await buildForecastTrack(context),
       await buildLightTrack(context, moments),
       await buildSunTrack(context),

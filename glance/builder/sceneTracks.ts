@@ -1,4 +1,4 @@
-import { getMoment } from "@/almanac/moment";
+import { getMoment, type Moment } from "@/almanac/moment";
 import { getMoonState } from "@/almanac/sky/moon";
 import { getSunState, type SolarPhase } from "@/almanac/sky/sun";
 import type { WeatherState } from "@/almanac/weather/weatherState";

@@ -1,4 +1,4 @@
-import { EXTREME_NAMES, NO_STATION_TEXT, TIDES_UNAVAILABLE_TEXT } from "@/almanac/labels";
+import { EXTREME_NAMES } from "@/almanac/labels";
 import { getTideState, getUpcomingExtremes } from "@/almanac/tides/tideState";
 import { formatDayAndTime, formatHeight, formatTime } from "@/utils/format";
 import type { SpanTrack } from "../document";
@@ -17,18 +17,13 @@ function createTimeFormatter({ dayStartTimes, formatOptions }: BuildContext) {
 }
 
 export async function buildTideTrack(context: BuildContext): Promise<SpanTrack> {
-  const { tides, place, formatOptions } = context;
+  const { tides, formatOptions } = context;
   const formatExtremeTime = createTimeFormatter(context);
-  const stationValues = {
-    stationName: place.tideStation?.name,
-    noTideReason: place.tideStation ? TIDES_UNAVAILABLE_TEXT : NO_STATION_TEXT,
-  };
 
   function getValues(instant: number): SpanValues {
     const tide = tides && getTideState(tides, instant);
-    if (!tides || !tide) return stationValues;
+    if (!tides || !tide) return {};
     const values: SpanValues = {
-      ...stationValues,
       tideDirection: tide.isRising ? "Rising" : "Falling",
       tideSymbol: tide.isRising ? SYMBOLS.rising : SYMBOLS.falling,
       tide1Clock: removeDayPeriod(formatTime(tide.nextExtreme.time, formatOptions)),

@@ -1,5 +1,4 @@
 import { describeLastUpdate } from "@/almanac/labels";
-import { resolveSceneId } from "@/almanac/places/autoScene";
 import { getSunState, isSunUp } from "@/almanac/sky/sun";
 import { getCondition } from "@/almanac/weather/conditions";
 import type { DailyForecast } from "@/almanac/weather/report";
@@ -7,7 +6,6 @@ import {
   getFetchTime,
   getForecastDays,
   getWeatherState,
-  isReportStale,
   SNAPSHOT_MAX_AGE_MS,
   STALE_AGE_MS,
   type WeatherState,
@@ -60,34 +58,51 @@ function formatReading(state: WeatherState, options: FormatOptions): SpanValues 
   };
 }
 
-function getWeatherValues(context: BuildContext, instant: number): SpanValues {
-  const { place, weather, formatOptions, defaultScene } = context;
-  const state = getWeatherAt(context, instant);
-  const sceneValues: SpanValues = { sceneId: resolveSceneId(place, state, defaultScene) };
-  for (const [name, value] of Object.entries(getWeatherNumbers(state, place.lat))) {
-    sceneValues[name] = Math.round(value * SCENE_NUMBER_STEP_COUNT) / SCENE_NUMBER_STEP_COUNT;
-  }
-  if (!weather || !state) return sceneValues;
+function roundSceneNumber(value: number): number {
+  return Math.round(value * SCENE_NUMBER_STEP_COUNT) / SCENE_NUMBER_STEP_COUNT;
+}
 
-  const { kind, label } = getCondition(state.conditionCode);
-  const isDaylight = isSunUp(getSunState(place, instant + DAYLIGHT_TEST_DELAY_MS));
+function getReadingValues(context: BuildContext, instant: number): SpanValues {
+  const state = getWeatherAt(context, instant);
+  const windSlant = roundSceneNumber(getWeatherNumbers(state, context.place.lat).windSlant);
+  if (!state) return { windSlant };
   return {
-    ...sceneValues,
-    ...formatReading(state, formatOptions),
-    condition: label,
-    conditionSymbol: getConditionSymbol(kind, isDaylight),
+    windSlant,
     precipChance: `${state.precipChancePct}%`,
-    forecastLabel: state.source === "current" ? null : "Forecast",
+    ...formatReading(state, context.formatOptions),
   };
 }
 
-export function buildWeatherTrack(context: BuildContext): Promise<SpanTrack> {
+function getConditionValues(context: BuildContext, instant: number): SpanValues {
+  const state = getWeatherAt(context, instant);
+  const sceneValues: SpanValues = {};
+  for (const [name, value] of Object.entries(getWeatherNumbers(state, context.place.lat))) {
+    if (name !== "windSlant") sceneValues[name] = roundSceneNumber(value);
+  }
+  if (!state) return sceneValues;
+
+  const { kind, label } = getCondition(state.conditionCode);
+  const isDaylight = isSunUp(getSunState(context.place, instant + DAYLIGHT_TEST_DELAY_MS));
+  return {
+    ...sceneValues,
+    condition: label,
+    conditionSymbol: getConditionSymbol(kind, isDaylight),
+  };
+}
+
+/** The values that change almost every hour. */
+export function buildReadingTrack(context: BuildContext): Promise<SpanTrack> {
+  return buildSpanTrack(context, {
+    changeTimes: listWeatherChangeTimes(context),
+    getValues: (instant) => getReadingValues(context, instant),
+    isInTimeline: true,
+  });
+}
+
+export function buildConditionTrack(context: BuildContext): Promise<SpanTrack> {
   return buildSpanTrack(context, {
     changeTimes: [...listWeatherChangeTimes(context), ...context.sunEvents.map(({ time }) => time)],
-    getValues: (instant) => ({
-      ...getWeatherValues(context, instant),
-      stale: context.weather && isReportStale(context.weather, instant) ? "true" : null,
-    }),
+    getValues: (instant) => getConditionValues(context, instant),
     isInTimeline: true,
   });
 }
@@ -115,7 +130,6 @@ function getForecastValues(context: BuildContext, instant: number): SpanValues {
     high: todayRow?.high,
     low: todayRow?.low,
     lastUpdated: describeLastUpdate(getFetchTime(weather), instant, formatOptions),
-    weatherProvider: weather.attribution.serviceName,
   };
 }
 

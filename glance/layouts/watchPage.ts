@@ -45,7 +45,7 @@ export function createDetail(title: string, valueName: string): LayoutNode {
 }
 
 export function createNote(text: Template): LayoutNode {
-  return createSecondaryText(text, 12, { maxLines: 5, align: "start" });
+  return createSecondaryText(text, 10.5, { maxLines: 5, align: "start" });
 }
 
 export const LAST_SYNC = createRow(

@@ -41,7 +41,10 @@ import {
 
 const SIDE_MARGINS: NodeOptions = { padding: [0, PAGE_MARGIN, 0, PAGE_MARGIN] };
 
-const WEATHER_NOTES = [createNote("{lastUpdated}"), createNote("Data from {weatherProvider}")];
+const WEATHER_NOTES = [
+  createSecondaryText("{lastUpdated}", 10.5),
+  createNote("Data from {weatherProvider}"),
+];
 
 /** Fills the page in place of the value named `valueName` while that is absent. */
 function createEmptyState(valueName: string, symbol: string, text: Template): LayoutNode {
@@ -49,7 +52,7 @@ function createEmptyState(valueName: string, symbol: string, text: Template): La
     createSpacer(),
     createSymbol(symbol, 26, { color: GLANCE_COLORS.tide }),
     createText(text, 15, { maxLines: 3 }),
-    createSecondaryText("Check in Ebbsky on your iPhone.", 12, { maxLines: 2 }),
+    createSecondaryText("Open Ebbsky on your iPhone for more.", 12, { maxLines: 2 }),
     createSpacer(),
   ]);
 }
@@ -91,8 +94,7 @@ export const FORECAST_PAGE = createPage({
     createColumn({ when: "forecastDays", padding: [4, 9, 0, 9] }, [
       createRepeat("forecastDays", [
         createFill(GLANCE_COLORS.divider, { height: 0.5 }),
-        createSpacer(),
-        createRow({ label: FORECAST_DAY_LABEL }, [
+        createRow({ height: 27, label: FORECAST_DAY_LABEL }, [
           createText("{weekday}", 13.5, { width: 30, align: "start" }),
           createSymbol("{conditionSymbol}", 14, { width: 22 }),
           createText("{precipChance}", 10.5, {
@@ -104,9 +106,12 @@ export const FORECAST_PAGE = createPage({
           createText("{high}", 13, { width: 32, align: "end" }),
           createSecondaryText("{low}", 13, { width: 32, align: "end" }),
         ]),
-        createSpacer(),
       ]),
-      createSecondaryText("{weatherProvider}", 10.5, { unless: "lastSyncTime" }),
+      createSpacer(),
+      createColumn({ unless: "lastSyncTime" }, [
+        createSecondaryText("{weatherProvider}", 10, { unless: "stale" }),
+        createSecondaryText("{lastUpdated}", 10, { when: "stale" }),
+      ]),
     ]),
     createEmptyState("forecastDays", SYMBOLS.unreachable, WEATHER_UNAVAILABLE_TEXT),
   ],
@@ -126,7 +131,7 @@ export const MOON_PAGE = createPage({
     createHeader([createPlaceButton()]),
     createSpacer(),
     createColumn({ label: MOON_LABEL, spacing: 4 }, [
-      createMoon("detailed", 76),
+      createMoon("detailed", 73),
       createRow({ spacing: 4 }, [
         createText("{moonName}", 13.5, { color: GLANCE_COLORS.moon }),
         createSecondaryText("{moonPercent}", 13.5),
@@ -136,7 +141,7 @@ export const MOON_PAGE = createPage({
     createSpacer(),
     createRow({}, [createMoonTime("Moonrise", "moonrise"), createMoonTime("Moonset", "moonset")]),
   ],
-  details: [createNote("The moon is drawn as it stands in the sky over {placeName}.")],
+  details: [],
 });
 
 function createTideEvent(ordinal: number): LayoutNode {

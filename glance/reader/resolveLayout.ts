@@ -1,5 +1,5 @@
 import { formatDayAndTime } from "@/utils/format";
-import type { GlanceContent } from "../document";
+import { FLAG, type GlanceContent } from "../document";
 import type { Layout, ResolvedLayout } from "../layout";
 import { resolveNodes, type Scope } from "./resolveNodes";
 import { selectPlace, selectState, type Selection } from "./selection";
@@ -17,9 +17,6 @@ export interface GlanceRequest extends Selection {
   /** `TimelineEntry.isExpired`. */
   isExpired?: boolean;
 }
-
-// The value of a flag. Layouts test only for its presence.
-const FLAG = "true";
 
 export function buildScope(document: GlanceContent | null, request: GlanceRequest): Scope {
   const { now, crownTime, lastSyncTime } = request;

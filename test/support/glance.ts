@@ -1,4 +1,5 @@
 // Builds glance documents from realistic reports, and reads what a surface displays.
+import { deflateRawSync } from "node:zlib";
 import type { Place } from "@/almanac/places/place";
 import type { Preferences } from "@/almanac/preferences";
 import type { TideReport } from "@/almanac/tides/report";
@@ -103,6 +104,11 @@ export async function buildTestState(fixture: GlanceFixture): Promise<StoredStat
 export async function buildTestDocument(fixture: GlanceFixture): Promise<GlanceDocument> {
   const { content } = await buildContent(await buildTestState(fixture), fixture.now);
   return { installId: "test-install", counter: 1, ...content };
+}
+
+/** Compresses as Apple's Compression framework does: raw DEFLATE at level 5. */
+export function getCompressedByteCount(json: string): number {
+  return deflateRawSync(json, { level: 5 }).length;
 }
 
 /** Lists `nodes` and their descendants, depth first. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/components/theme";
 import type { FormatOptions } from "@/utils/format";
-import { UNIT_SYSTEMS, UNITS_BY_SYSTEM } from "@/utils/units";
+import { UNIT_SYSTEMS, UNITS_BY_SYSTEM, type UnitSystem } from "@/utils/units";
 import { Choice } from "../Choice";
 import { sendPreferenceChanges } from "./preferenceChannel";
 import { WATCH_CASES, type WatchCase } from "./watchCases";
@@ -49,7 +49,7 @@ export function WatchControls({ settings, onChange, formatOptions }: WatchContro
         }
         getOptionLabel={(isUnreachable) => (isUnreachable ? "Unreachable" : "Reachable")}
       />
-      <Choice
+      <Choice<UnitSystem>
         label="iPhone units"
         options={UNIT_SYSTEMS}
         value={formatOptions?.tempUnit === "F" ? "imperial" : "metric"}
