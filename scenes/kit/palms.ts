@@ -94,7 +94,7 @@ function createPalmParts(canvas: Canvas, palm: Palm) {
   const crown = getTrunkPoint(palm, 1);
   const screenLength = frondLength * getDetailScale(canvas);
   const isDetailed = screenLength > MIN_DETAILED_FROND_LENGTH && !canvas.isGlance;
-  const leafletCount = clamp(Math.round(screenLength / 5.5), 3, 13);
+  const leafletCount = clamp(Math.round(screenLength / (canvas.isGlance ? 6 : 4.6)), 3, 14);
   const createFronds = (anglesDeg: number[], length: number) =>
     anglesDeg.map((angleDeg) =>
       createFrond(
@@ -115,7 +115,7 @@ function createPalmParts(canvas: Canvas, palm: Palm) {
     trunkLeft: [trunk.left],
     trunkDetails: [...trunk.rings, ...coconuts],
     rear: rearFronds.map(({ lower }) => snapOutline(canvas, lower)),
-    lower: frontFronds.map(({ lower }) => snapOutline(canvas, lower)),
+    lower: frontFronds.map(({ lower }) => lower),
     upper: frontFronds.map(({ upper }) => upper),
   };
 }

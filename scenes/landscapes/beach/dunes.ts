@@ -27,13 +27,13 @@ const SEA_GRAPES: Foliage[] = [
   { x: 1560, y: 748, width: 120, height: 70 },
   { x: 1484, y: 764, width: 90, height: 58 },
   { x: 1636, y: 762, width: 84, height: 40 },
-  { x: 1790, y: 796, width: 96, height: 50 },
+  { x: 1836, y: 744, width: 70, height: 34 },
   { x: 1900, y: 730, width: 110, height: 50 },
   { x: 1976, y: 722, width: 100, height: 66 },
 ];
 
 const PALMS: Palm[] = [
-  { x: 812, y: 900, height: 336, lean: 0.56, frondLength: 66 },
+  { x: 812, y: 900, height: 346, lean: 0.53, frondLength: 66 },
   { x: 752, y: 938, height: 442, lean: 0.4, frondLength: 86 },
   { x: 1680, y: 830, height: 270, lean: -0.26, frondLength: 70 },
   { x: 1706, y: 830, height: 200, lean: 0.3, frondLength: 60 },

@@ -2,7 +2,7 @@ import type { Canvas } from "@/scenes/canvas";
 import { bindNumber, LIFE_OPACITIES } from "@/scenes/kit/bindings";
 import { createFlapMotion } from "@/scenes/kit/birds";
 import { createCrossingMotion, createDartMotion } from "@/scenes/kit/motions";
-import { transformPath, type Placement } from "@/scenes/kit/outline";
+import { transformPath } from "@/scenes/kit/outline";
 import { HORIZON_Y, MATERIALS, SHORE } from "./materials";
 
 const { whitePaint, timber, rock, iron } = MATERIALS;
@@ -21,12 +21,11 @@ const PELICAN_BILL = "M-12.5-5.4-26-1.4-25.5-0.4Q-16 1-10.5-2.6";
 const PELICAN_WINGS = `M-3 0-4-10Q3-19 19-23L15-19.5 19-19.5 14-16.5 17-16Q9-13 8-8L8 0
   M-4 0-9-9Q-9-15-4-20L-3-16-1-18-1-9 3 0`;
 
-const FLOCK_CENTER = { x: 1084, y: 790 };
-/** Offsets from `FLOCK_CENTER`. A rotated bird is probing the sand. */
+/** Positions at low water. A rotated bird is probing the sand. */
 const SANDPIPERS = [
-  { x: -36, y: -1, scale: 0.8 },
-  { x: -17, y: 4, scale: 0.9, rotationDeg: 34 },
-  { x: 16, y: 2, scale: 0.85 },
+  { x: 1044, y: 784, scale: 0.8 },
+  { x: 1068, y: 788, scale: 0.9, rotationDeg: 30 },
+  { x: 1102, y: 787, scale: 0.85 },
 ];
 
 const PELICANS = [
@@ -34,21 +33,17 @@ const PELICANS = [
   { x: 1140, y: 562, scale: 0.75 },
 ];
 
-/** The flock moves with the water's edge. */
+/** Each bird follows the water's edge as the tide moves it. */
 export function drawSandpipers(canvas: Canvas): void {
-  const birds: Placement[] = SANDPIPERS.map((bird) => ({
-    ...bird,
-    x: FLOCK_CENTER.x + bird.x,
-    y: FLOCK_CENTER.y + bird.y,
-  }));
-  const createParts = (path: string) => birds.flatMap((bird) => transformPath(path, bird));
-  const y = bindNumber("tideLevel", 0, (FLOCK_CENTER.y - HORIZON_Y) * (SHORE.highWaterScale - 1));
-  const motions = [createDartMotion(22, 13_000)];
-  canvas.addLayer({ pivot: FLOCK_CENTER, y, opacities: LIFE_OPACITIES, motions }, () => {
-    canvas.fill(createParts(SANDPIPER_LEGS_AND_BILL), iron.shade);
-    canvas.fill(createParts(SANDPIPER_BELLY), whitePaint.lit);
-    canvas.fill(createParts(SANDPIPER_BACK), timber.mid);
-  });
+  for (const bird of SANDPIPERS) {
+    const y = bindNumber("tideLevel", 0, (bird.y - HORIZON_Y) * (SHORE.highWaterScale - 1));
+    const motions = [createDartMotion(20, 14_000 * bird.scale)];
+    canvas.addLayer({ pivot: bird, y, opacities: LIFE_OPACITIES, motions }, () => {
+      canvas.fill(transformPath(SANDPIPER_LEGS_AND_BILL, bird), iron.shade);
+      canvas.fill(transformPath(SANDPIPER_BELLY, bird), whitePaint.lit);
+      canvas.fill(transformPath(SANDPIPER_BACK, bird), timber.mid);
+    });
+  }
 }
 
 export function drawPelicans(canvas: Canvas): void {

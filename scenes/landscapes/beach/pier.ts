@@ -96,7 +96,7 @@ export function drawPier(canvas: Canvas): void {
     ],
     whitePaint.lit,
   );
-  canvas.fill(repeatSection(LANTERN, LAMP_SCALES), whitePaint.mid);
+  canvas.fill(repeatSection(LANTERN, LAMP_SCALES), whitePaint.shade);
   canvas.fill(
     [...repeatSection(LAMP_POST, LAMP_SCALES), ...transformPath(PAVILION_WINDOWS, PAVILION)],
     iron.mid,

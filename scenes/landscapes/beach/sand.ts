@@ -55,10 +55,7 @@ export function drawFlats(canvas: Canvas): void {
   canvas.fill(flats, wetSand.lit);
   canvas.fill(flats, createVerticalGradient(770, 880, createFadeStops(SLOTS.skyHorizon, [0.4, 0])));
   canvas.fill([...poolRims, ...rippleMarks], createSolid(wetSand.shade, 0.28));
-  canvas.fill(
-    pools,
-    createVerticalGradient(800, 880, [SLOTS.skyLower, SLOTS.waterFar, SLOTS.waterMiddle]),
-  );
+  canvas.fill(pools, createVerticalGradient(800, 880, [SLOTS.waterFar, SLOTS.waterMiddle]));
   drawRocks(canvas, POOL_ROCKS, rock);
   canvas.fill([...POOL_ROCKS, ...WEED_PATCHES].flatMap(createWeed), weed.lit);
 }

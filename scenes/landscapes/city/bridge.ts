@@ -105,7 +105,7 @@ export function drawBridgeReflection(reflection: Canvas): void {
     createVerticalGradient(690, BRIDGE_WATER_Y, createFadeStops(slot, [0, 0.65]));
   // Only straight edges ripple.
   const chords = [UPPER_CHORD, LOWER_CHORD].map((chord) => createStroke(listJoints(chord), 6));
-  reflection.fill([...chords, createDeck()], createPaint(steel.shade));
+  reflection.fill(chords, createPaint(steel.shade));
   reflection.fill(
     [...createViaductParts(VIADUCT_ARCH), ...createPylonParts(PYLON)],
     createPaint(slate.mid),

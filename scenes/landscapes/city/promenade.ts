@@ -59,8 +59,7 @@ function createShoots({ x, y, width, height }: Foliage): Outline[] {
   );
 }
 
-function createRailing(canvas: Canvas, wallTop: Point[]): Outline[] {
-  if (canvas.isGlance) return [];
+function createRailing(wallTop: Point[]): Outline[] {
   const ground = flattenLine(wallTop);
   const balusters = Array.from({ length: STAGE_WIDTH / BALUSTER_SPACING }, (_, index) => {
     const x = index * BALUSTER_SPACING;
@@ -75,25 +74,25 @@ function createRailing(canvas: Canvas, wallTop: Point[]): Outline[] {
 
 /** The dark foreground: a river wall with its railing, lamps and shrubs. */
 export function drawPromenade(canvas: Canvas): void {
+  // A glance crop ends above the wall.
+  if (canvas.isGlance) return;
   const wallTop = parseOutline(WALL_TOP);
-  // A glance crop ends above the wall, and would show lanterns without posts.
-  const lamps = canvas.isGlance ? [] : LAMPS;
   drawWindows(
     canvas,
-    lamps.flatMap((lamp) => transformPath(LANTERN, lamp)),
+    LAMPS.flatMap((lamp) => transformPath(LANTERN, lamp)),
     whitePaint.mid,
   );
   canvas.fill(
     [
       closeLine(wallTop, STAGE_HEIGHT + 1),
-      ...createRailing(canvas, wallTop),
-      ...lamps.flatMap((lamp) => transformPath(LAMP_POST, lamp)),
+      ...createRailing(wallTop),
+      ...LAMPS.flatMap((lamp) => transformPath(LAMP_POST, lamp)),
       ...SHRUBS.map((shrub) => createFoliage(canvas, shrub)),
-      ...(canvas.isGlance ? [] : SHRUBS.flatMap(createShoots)),
+      ...SHRUBS.flatMap(createShoots),
     ],
     createVerticalGradient(860, 990, [promenade.lit, promenade.shade]),
   );
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () => {
-    for (const { x, y } of lamps) drawGlow(canvas, { x, y: y - 99, radius: 60, opacity: 0.65 });
+    for (const { x, y } of LAMPS) drawGlow(canvas, { x, y: y - 99, radius: 60, opacity: 0.65 });
   });
 }

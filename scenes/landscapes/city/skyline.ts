@@ -2,13 +2,7 @@ import type { Canvas } from "@/scenes/canvas";
 import { bindOpacity, LAMP_OPACITIES } from "@/scenes/kit/bindings";
 import { closeLine, getLineY } from "@/scenes/kit/edges";
 import { drawGlow } from "@/scenes/kit/lamps";
-import {
-  createControl,
-  parseOutline,
-  parseOutlines,
-  type Outline,
-  type Point,
-} from "@/scenes/kit/outline";
+import { createControl, parseOutline, parseOutlines, type Outline } from "@/scenes/kit/outline";
 import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
 import { createDiamond, createRect } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";

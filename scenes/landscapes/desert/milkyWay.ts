@@ -18,8 +18,8 @@ const BAND_LENGTH = 1000;
 
 /** `along` and `across` are in the band's axes. */
 const GLOWS = [
-  { along: 330, across: 0, length: 1900, width: 380, opacity: 0.26, slot: galaxyArm.lit },
-  { along: 220, across: 4, length: 700, width: 210, opacity: 0.4, slot: galaxyCore.lit },
+  { along: 330, across: 0, length: 2400, width: 380, opacity: 0.22, slot: galaxyArm.lit },
+  { along: 180, across: 4, length: 540, width: 210, opacity: 0.4, slot: galaxyCore.lit },
 ];
 
 // In the band's axes: x is along it and y is across it.
@@ -71,7 +71,7 @@ function drawStarClouds(canvas: Canvas): void {
   const cloudPaint = createVerticalGradient(
     0,
     HORIZON_Y,
-    createFadeStops(galaxyCore.lit, [0.01, 0.022, 0.036, 0]),
+    createFadeStops(galaxyCore.lit, [0, 0.02, 0.036, 0]),
   );
   for (const halfWidth of [88, 62, 40]) canvas.fill(createStarCloud(canvas, halfWidth), cloudPaint);
   const lanes = parseOutlines(DUST_LANES).map((lane) => lane.map(({ x, y }) => getBandPoint(x, y)));
@@ -94,8 +94,8 @@ export function drawMilkyWay(canvas: Canvas): void {
   }
   if (!canvas.isGlance)
     canvas.addLayer({ opacities: NIGHT_SKY_OPACITIES }, () => drawStarClouds(canvas));
-  // The stars are faint above the sky band, where text lies.
-  const stops = createFadeStops(SLOTS.star, [0.28, 0.85, 0.8, 0.5, 0]);
+  const topOpacity = canvas.text.header ? 0.22 : 0.7;
+  const stops = createFadeStops(SLOTS.star, [topOpacity, 0.85, 0.8, 0.5, 0]);
   canvas.addLayer({ opacities: NIGHT_SKY_OPACITIES }, () =>
     canvas.fill(
       createStarDust(canvas),

@@ -19,7 +19,7 @@ import { drawRocks, type Rock } from "@/scenes/kit/rocks";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 
-const { gravel, boulder, cactus, sage, blossom, ledge } = MATERIALS;
+const { gravel, slipFace, boulder, cactus, sage, blossom, ledge } = MATERIALS;
 
 const RISE_CREST =
   "M0 850Q160 836 320 872Q480 900 620 870Q760 838 900 856Q1020 876 1140 878Q1280 880 1400 858Q1540 842 1680 878Q1840 896 2000 852";
@@ -37,8 +37,8 @@ const SAGUAROS: Saguaro[] = [
   GIANT_SAGUARO,
   { x: 210, y: 880, height: 210, arms: "M2-40 13-40 15-50 15-72 M-2-52-12-52-14-60-13-70" },
   { x: 560, y: 892, height: 108, arms: "M-2-42-14-42-16-52-16-72" },
-  { x: 1490, y: 886, height: 190, arms: "M-2-44-13-44-15-54-14-80 M2-34 14-33 17-42 17-58" },
-  { x: 1556, y: 872, height: 70, arms: "M2-44 15-44 17-54 17-66" },
+  { x: 1540, y: 886, height: 190, arms: "M-2-44-13-44-15-54-14-80 M2-34 14-33 17-42 17-58" },
+  { x: 1602, y: 880, height: 70, arms: "M2-44 15-44 17-54 17-66" },
 ];
 
 const BOULDERS: Rock[] = [
@@ -60,7 +60,7 @@ const BUNCHGRASS: Plant[] = [
   { x: 940, y: 874, height: 15 },
   { x: 1176, y: 900, height: 20 },
   { x: 1310, y: 886, height: 22 },
-  { x: 1510, y: 892, height: 28 },
+  { x: 1556, y: 892, height: 28 },
   { x: 1640, y: 916, height: 30 },
 ];
 
@@ -92,7 +92,7 @@ export function drawRise(canvas: Canvas): void {
   const boulderShadows = BOULDERS.map(({ x, y, width }) => createLens(x, y, width * 1.6, 5));
   canvas.fill(
     closeLine(roughenLine(parseOutline(RISE_CREST), createRandom("rise"), 0.05), STAGE_HEIGHT),
-    createVerticalGradient(870, 990, [gravel.lit, boulder.mid]),
+    createVerticalGradient(870, 990, [gravel.lit, slipFace.shade]),
   );
   canvas.fill([...pebbles, ...boulderShadows], createSolid(boulder.shade, 0.4));
 }
