@@ -8,9 +8,9 @@ export const BRIDGE_WATER_Y = 842;
 
 export const MATERIALS = defineMaterials({
   farTowers: { color: "#5f7cab", depth: 0.66 },
-  middleTowers: { color: "#8a90cc", depth: 0.42 },
+  middleTowers: { color: "#8a90c0", depth: 0.48 },
   limestone: { color: "#f3dfc0", depth: 0.16 },
-  glass: { color: "#86a8ea", depth: 0.16 },
+  glass: { color: "#739fdc", depth: 0.16 },
   terracotta: { color: "#cf9478", depth: 0.2 },
   copper: { color: "#58a89a", depth: 0.14, collectsSnow: true },
   farTrees: { color: "#4f8f62", depth: 0.26, collectsSnow: true },
