@@ -13,7 +13,7 @@ export interface LayerState {
 }
 
 /** A name that is absent from `numbers` counts as 0. */
-export function evaluateBinding(binding: Binding, numbers: Partial<SceneNumbers>): number {
+function evaluateBinding(binding: Binding, numbers: Partial<SceneNumbers>): number {
   return binding.base + binding.factor * (binding.name ? (numbers[binding.name] ?? 0) : 0);
 }
 

@@ -20,7 +20,7 @@ export const SAMPLE_CONDITION_CODES = CONDITION_CODES.filter(
 );
 
 /** The five solar phases, then the other side of golden hour and a blend of two phases. */
-export const SAMPLE_SUNS = {
+const SAMPLE_SUNS = {
   dawn: { elevationDeg: 0.8, azimuthDeg: 100 },
   day: { elevationDeg: 38, azimuthDeg: 130 },
   golden: { elevationDeg: 9.5, azimuthDeg: 250 },

@@ -4,7 +4,7 @@ import { formatDrawingSvg } from "./svg";
 
 const GAP = 10;
 
-export function formatSampleSvg(sample: Sample, idPrefix?: string): string {
+function formatSampleSvg(sample: Sample, idPrefix: string): string {
   const { drawing, palette, numbers } = getSamplePicture(sample);
   return formatDrawingSvg(drawing, palette, numbers, idPrefix);
 }

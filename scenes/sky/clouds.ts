@@ -18,6 +18,7 @@ const CUMULUS_CLOUDS = [
   { across: 0.02, altitude: 0.42, width: 320, minCover: 0.6 },
 ];
 
+const LARGE_CLOUD_WIDTH = 300;
 const MAX_CLOUD_BAND_HEIGHT = 430;
 /** Stage units per second for a cloud 100 units wide, in a light wind. */
 const DRIFT_SPEED = 1.1;
@@ -47,6 +48,8 @@ function drawCumulus(canvas: Canvas, cloud: (typeof CUMULUS_CLOUDS)[number]): vo
   const durationMs = ((endX - startX) / ((DRIFT_SPEED * width) / 100)) * 1000;
   const drift = { ...createCrossingMotion(startX - x, endX - x, durationMs), isWindDriven: true };
   const opacities = [bindOpacity("cloudCover", cloud.minCover - 0.1, cloud.minCover)];
+  // Rain has its own moving view, so the largest clouds give way to it.
+  if (cloud.width >= LARGE_CLOUD_WIDTH) opacities.push(bindOpacity("rainIntensity", 0.7, 0.5));
 
   canvas.addLayer({ opacities, motions: [drift] }, () => {
     canvas.fill(

@@ -19,8 +19,9 @@ interface ParticleField {
 }
 
 const MAX_SLANT_DEG = 20;
-/** Shared by both rain fields, so that one view scrolls them. */
+// The light and the heavy field of each kind share a speed, so that one view scrolls both.
 const RAIN_SPEED = 680;
+const SNOW_SPEED = 48;
 const TILES_PER_VIEW = 4;
 /** In points. */
 const PHONE_FIELD_WIDTH = 635;
@@ -83,14 +84,14 @@ export function drawSnow(canvas: Canvas): void {
   drawParticleField(canvas, {
     particles: "M-1 0 0-1 1 0 0 1 M-1-1 1-2 2 0 0 1 M-2 0-1-2 1-1 0 1",
     countPerTile: 56,
-    speed: 34,
+    speed: SNOW_SPEED,
     opacity: 0.95,
     intensity: bindOpacity("snowIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
     particles: "M0-2Q2-2 2 0 2 2 0 2-2 2-2 0-2-2 0-2",
     countPerTile: 25,
-    speed: 62,
+    speed: SNOW_SPEED,
     opacity: 0.95,
     intensity: bindOpacity("snowIntensity", 0.45, 0.8),
   });
