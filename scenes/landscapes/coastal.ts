@@ -1,13 +1,13 @@
 // A lighthouse on an arched headland, above a cove whose sand and pools the ebb uncovers.
+import { drawTidalSea } from "../kit/tidalSea";
 import type { Landscape } from "../landscape";
-import { drawBeach, drawTidePools } from "./coastal/beach";
+import { drawBeach, drawTidePools, SHORE } from "./coastal/beach";
 import { drawDune } from "./coastal/dune";
 import { drawFootbridge, drawHeadland } from "./coastal/headland";
 import { drawGulls, drawSailboat, drawWhale } from "./coastal/life";
 import { drawBeam, drawKeepersHouse, drawLighthouse } from "./coastal/lighthouse";
 import { drawDistantCapes, drawMainland } from "./coastal/mainland";
 import { HORIZON_Y, MATERIALS } from "./coastal/materials";
-import { drawSea } from "./coastal/sea";
 import { drawIntertidalRock, drawSeaStacks } from "./coastal/seaStacks";
 
 export const coastal: Landscape = {
@@ -18,7 +18,7 @@ export const coastal: Landscape = {
     drawDistantCapes(canvas);
     drawBeach(canvas);
     drawTidePools(canvas);
-    drawSea(canvas);
+    drawTidalSea(canvas, SHORE);
     drawSailboat(canvas);
     drawWhale(canvas);
     drawIntertidalRock(canvas);

@@ -5,12 +5,21 @@ import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/k
 import { createLens, createRect } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
+import { createShoreLine, scaleToHighWater, type Shore } from "@/scenes/kit/tidalSea";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { HORIZON_Y, MATERIALS } from "./materials";
-import { createShoreLine, HIGH_WATER_SCALE } from "./sea";
 
 const { sand, wetSand, wetRock, weed, redPaint } = MATERIALS;
+
+export const SHORE: Shore = {
+  horizonY: HORIZON_Y,
+  lowWaterLine:
+    "M0 890 420 892 700 882 840 872 960 850 1100 838 1300 834 1440 818 1640 790 2000 768",
+  highWaterScale: 1.38,
+  deepWaterY: 820,
+  shallows: MATERIALS.shallows,
+};
 
 const POOLS = `M868 906 900 893 950 892 985 886 1022 892 990 902 962 903 935 913 890 914
   M1040 872 1075 862 1130 861 1172 866 1140 873 1112 880 1066 881
@@ -38,10 +47,7 @@ export function drawBeach(canvas: Canvas): void {
   const flats = createRect(0, 750, STAGE_WIDTH, STAGE_HEIGHT - 750);
   canvas.fill(flats, wetSand.lit);
   canvas.fill(flats, createVerticalGradient(835, 935, createFadeStops(SLOTS.skyHorizon, [0.4, 0])));
-  const driftLine = transformOutline(createShoreLine(-7, 4), {
-    y: HORIZON_Y * (1 - HIGH_WATER_SCALE),
-    scaleY: HIGH_WATER_SCALE,
-  });
+  const driftLine = scaleToHighWater(SHORE, createShoreLine(SHORE, -7, 4));
   canvas.fill(
     closeLine(driftLine, STAGE_HEIGHT),
     createVerticalGradient(905, 990, [sand.lit, sand.mid]),
