@@ -19,8 +19,8 @@ const DINGHY_SPARS =
   "M9-14 9.4-133 11-133 11.4-14 M-40-27 10-25 10-23-40-25.4 M-47-15.4Q0-11.6 53-21.4L52-18Q0-8.6-46-12.4";
 
 const PARASOLS = [
-  { x: 548, y: 884, scale: 0.85, rotationDeg: -9 },
-  { x: 612, y: 900, rotationDeg: 11 },
+  { x: 492, y: 884, scale: 0.85, rotationDeg: -9 },
+  { x: 556, y: 900, rotationDeg: 11 },
 ];
 const DINGHY = { x: 290, y: 852, rotationDeg: -3 };
 
