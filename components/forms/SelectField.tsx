@@ -1,10 +1,11 @@
 import closeIcon from "@iconify-icons/ic/baseline-close";
 import { useState } from "react";
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Screen } from "../Screen";
 import { ValueRow } from "../ValueRow";
-import { RadioField, type RadioOption } from "./RadioField";
+import { OptionButton } from "./OptionButton";
+import type { RadioOption } from "./RadioField";
 
 interface SelectFieldProps<Value> {
   label: string;
@@ -14,12 +15,17 @@ interface SelectFieldProps<Value> {
 }
 
 /** Shows the selected option in one row, and the whole list on a screen of its own. */
-export function SelectField<Value>({ label, options, value, onChange }: SelectFieldProps<Value>) {
+export function SelectField<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const closeList = () => setIsOpen(false);
 
-  function handleChange(nextValue: Value) {
+  function handleSelect(nextValue: Value) {
     closeList();
     onChange(nextValue);
   }
@@ -42,7 +48,17 @@ export function SelectField<Value>({ label, options, value, onChange }: SelectFi
               hasBackButton={false}
               headerAction={{ icon: closeIcon, label: "Close", onPress: closeList }}
             >
-              <RadioField label={label} options={options} value={value} onChange={handleChange} />
+              <View role="radiogroup" aria-label={label}>
+                {options.map((option) => (
+                  <OptionButton
+                    key={option.value}
+                    label={option.label}
+                    description={option.description}
+                    isSelected={option === selectedOption}
+                    onPress={() => handleSelect(option.value)}
+                  />
+                ))}
+              </View>
             </Screen>
           </SafeAreaProvider>
         </Modal>

@@ -105,6 +105,12 @@ test("a chosen scene stays when the place changes", async ({ page, app }) => {
   await expect(page.getByRole("img", { name: "Desert by day" })).toBeVisible();
 });
 
+test("choosing the option that is already selected closes the list", async ({ page, app }) => {
+  await app.open("/wallpapers", { places: [NEWPORT] });
+  await selectOption(page, "Scene", "Coastal");
+  await expect(page.getByRole("radiogroup")).toBeHidden();
+});
+
 test("the date is the place's own", async ({ page, app }) => {
   await app.open("/wallpapers", { places: [TOKYO] });
   await page.getByText("Include the date").click();
