@@ -1,6 +1,6 @@
 import { config } from "@gluestack-ui/config";
 import { GluestackUIProvider } from "@gluestack-ui/themed";
-import type { ComponentProps } from "react";
+import { useLayoutEffect, useReducer, type ComponentProps } from "react";
 import { Screen } from "../Screen";
 import { COLORS, FONT_FAMILY } from "../theme";
 
@@ -34,9 +34,14 @@ const FORM_CONFIG = {
 
 /** A `Screen` that provides the theme for the form controls. */
 export function FormScreen(props: ComponentProps<typeof Screen>) {
+  // gluestack queues a control's styles once, on the provider, and loses them if React discards the
+  // provider's first render. The controls therefore mount after the provider, in the same frame.
+  const [isProviderMounted, markProviderMounted] = useReducer(() => true, false);
+  useLayoutEffect(() => markProviderMounted(), []);
+
   return (
     <GluestackUIProvider config={FORM_CONFIG}>
-      <Screen {...props} />
+      {isProviderMounted && <Screen {...props} />}
     </GluestackUIProvider>
   );
 }

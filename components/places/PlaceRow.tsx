@@ -1,19 +1,17 @@
-import dragIcon from "@iconify-icons/ic/baseline-drag-handle";
 import { router } from "expo-router";
-import { useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
-import Sortable from "react-native-sortables";
 import type { Place } from "@/almanac/places/place";
 import { usePlaceActions } from "@/contexts/usePlaces";
 import { AppPressable } from "../AppPressable";
-import { Icon } from "../Icon";
 import { COLORS, scaleSize, SPACING } from "../theme";
 import { PlaceSummary } from "./PlaceSummary";
-import { SwipeToDelete } from "./SwipeToDelete";
 
 interface PlaceRowProps {
   place: Place;
   index: number;
+  dragHandle: ReactNode;
+  isDisabled?: boolean;
 }
 
 const MOVE_ACTIONS = [
@@ -22,11 +20,8 @@ const MOVE_ACTIONS = [
 ];
 const ALL_ACTIONS = [...MOVE_ACTIONS, { name: "delete", label: "Delete" }];
 
-export function PlaceRow({ place, index }: PlaceRowProps) {
+export function PlaceRow({ place, index, dragHandle, isDisabled }: PlaceRowProps) {
   const { movePlace, deletePlace } = usePlaceActions();
-  const [isSwiping, setIsSwiping] = useState(false);
-  // The next position fix would restore a deleted current location.
-  const isDeletable = !place.isCurrentLocation;
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     if (actionName === "moveUp") movePlace(place.id, index - 1);
@@ -35,28 +30,19 @@ export function PlaceRow({ place, index }: PlaceRowProps) {
   }
 
   return (
-    <SwipeToDelete
-      isEnabled={isDeletable}
-      onSwipingChange={setIsSwiping}
-      onDelete={() => deletePlace(place.id)}
-    >
-      <View testID="place-row" style={styles.row}>
-        <AppPressable
-          disabled={isSwiping}
-          accessibilityActions={isDeletable ? ALL_ACTIONS : MOVE_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => router.navigate(`/place/${place.id}`)}
-          style={styles.summary}
-        >
-          <PlaceSummary place={place} />
-        </AppPressable>
-        <Sortable.Handle>
-          <View testID="drag-handle" style={styles.handle}>
-            <Icon source={dragIcon} size={scaleSize(26)} color="secondaryText" />
-          </View>
-        </Sortable.Handle>
-      </View>
-    </SwipeToDelete>
+    <View testID="place-row" style={styles.row}>
+      <AppPressable
+        disabled={isDisabled}
+        // The next position fix would restore a deleted current location.
+        accessibilityActions={place.isCurrentLocation ? MOVE_ACTIONS : ALL_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => router.navigate(`/place/${place.id}`)}
+        style={styles.summary}
+      >
+        <PlaceSummary place={place} />
+      </AppPressable>
+      {dragHandle}
+    </View>
   );
 }
 
@@ -67,6 +53,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     backgroundColor: COLORS.background,
   },
-  summary: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.lg / 2 },
-  handle: { padding: SPACING.md },
+  summary: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: scaleSize(12) },
 });

@@ -1,14 +1,15 @@
 import addIcon from "@iconify-icons/ic/baseline-add";
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
-import type { Place } from "@/almanac/places/place";
-import { usePlaceActions, usePlaces } from "@/contexts/usePlaces";
+import { usePlaces } from "@/contexts/usePlaces";
 import { Screen } from "../Screen";
+import { DragHandle } from "./DragHandle";
 import { PlaceRow } from "./PlaceRow";
 import { PlacesFooter } from "./PlacesFooter";
+import { SortablePlaceList } from "./SortablePlaceList";
 
 const ADD_ACTION = {
   icon: addIcon,
@@ -16,29 +17,23 @@ const ADD_ACTION = {
   onPress: () => router.navigate("/search"),
 };
 
-const renderRow: SortableGridRenderItem<Place> = ({ item, index }) => (
-  <PlaceRow place={item} index={index} />
-);
-
 export function PlacesScreen() {
   const places = usePlaces();
-  const { movePlace } = usePlaceActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  // The gestures take most of the time to mount, so the first frame shows the rows without them.
+  const hasGestures = useDeferredValue(true, false);
 
   return (
     <Screen isTab title="Places" headerAction={ADD_ACTION} isScrollable={false}>
       <GestureHandlerRootView style={styles.root}>
         <Animated.ScrollView ref={scrollViewRef}>
-          <Sortable.Grid
-            customHandle
-            data={places}
-            renderItem={renderRow}
-            scrollableRef={scrollViewRef}
-            overDrag="vertical"
-            dragActivationDelay={0}
-            activeItemScale={1}
-            onDragEnd={({ key, toIndex }) => movePlace(key, toIndex)}
-          />
+          {hasGestures ? (
+            <SortablePlaceList places={places} scrollViewRef={scrollViewRef} />
+          ) : (
+            places.map((place, index) => (
+              <PlaceRow key={place.id} place={place} index={index} dragHandle={<DragHandle />} />
+            ))
+          )}
           <PlacesFooter places={places} />
         </Animated.ScrollView>
       </GestureHandlerRootView>

@@ -1,4 +1,5 @@
 import checkIcon from "@iconify-icons/ic/baseline-check-circle";
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCENE_NAMES, type SceneId } from "@/almanac/sceneId";
 import type { PreviewMoment } from "@/contexts/usePreviewMoment";
@@ -17,6 +18,9 @@ interface SceneTileProps {
 }
 
 export function SceneTile({ sceneId, preview, width, isSelected, onPress }: SceneTileProps) {
+  // Building seven landscapes would delay the screen's first frame.
+  const isDrawn = useDeferredValue(true, false);
+
   return (
     <AppPressable
       role="radio"
@@ -25,7 +29,11 @@ export function SceneTile({ sceneId, preview, width, isSelected, onPress }: Scen
       onPress={onPress}
       style={{ width }}
     >
-      <Scene sceneId={sceneId} {...preview} width={width} height={width} isAnimated={false} />
+      <View style={{ height: width }}>
+        {isDrawn && (
+          <Scene sceneId={sceneId} {...preview} width={width} height={width} isAnimated={false} />
+        )}
+      </View>
       <View style={styles.caption}>
         <AppText variant="heading" color={isSelected ? "accent" : "text"} style={styles.name}>
           {SCENE_NAMES[sceneId]}

@@ -6,11 +6,12 @@ import { AppText } from "../AppText";
 import { FormScreen } from "../forms/FormScreen";
 import { SliderField } from "../forms/SliderField";
 import { Scene } from "../scene/Scene";
-import { COLORS } from "../theme";
+import { COLORS, scaleSize } from "../theme";
 import { useColumnWidth } from "../useColumnWidth";
 import { describeBrightness } from "./settingLabels";
 
 const BRIGHTNESS_STEP = 0.05;
+const PREVIEW_HEIGHT = scaleSize(300);
 
 export function BrightnessScreen() {
   const brightness = usePreference("ambientBrightness");
@@ -22,7 +23,13 @@ export function BrightnessScreen() {
   return (
     <FormScreen title="Ambient mode">
       <View>
-        <Scene sceneId={sceneId} {...preview} width={width} height={width} isAnimated={false} />
+        <Scene
+          sceneId={sceneId}
+          {...preview}
+          width={width}
+          height={PREVIEW_HEIGHT}
+          isAnimated={false}
+        />
         <View style={[StyleSheet.absoluteFill, styles.dimmer, { opacity: 1 - brightness }]} />
       </View>
       <SliderField

@@ -7,7 +7,7 @@ export function PrivacyScreen() {
     <Screen title="Privacy">
       <TextSection
         title="No account, ads or tracking"
-        text="Your places, settings and wallpapers stay on your devices. Only the following leaves them."
+        text="Your places, settings and wallpapers stay on your devices. Only what is listed here leaves them."
       />
       <TextSection
         title="Rounded coordinates"

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { pressButton } from "../support/browser/controls";
 import { DENVER, NEWPORT } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";

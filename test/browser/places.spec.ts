@@ -1,6 +1,6 @@
 import { chooseRadio, openTab, pressButton } from "../support/browser/controls";
 import { locateOnToday } from "../support/browser/todayPage";
-import { DENVER, NEWPORT, TOKYO } from "../support/seedPlaces";
+import { buildSeedPlaces, DENVER, NEWPORT, TOKYO } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
 
 const PLACES = [NEWPORT, DENVER, TOKYO];
@@ -9,14 +9,20 @@ function locateRows(page) {
   return page.getByTestId("place-row");
 }
 
-/** Drags from the center of `locator`, pausing at both ends so that the release has no velocity. */
-async function dragElement(page, locator, { offsetX = 0, offsetY = 0 }) {
+/** Drags from the center of `locator`, pausing at both ends so that a release has no velocity. */
+async function startDrag(page, locator, { offsetX = 0, offsetY = 0 }) {
+  // The gestures are active once the list has measured its rows and positioned them.
+  await locateRows(page.locator('[style*="position: absolute"]')).first().waitFor();
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
   await page.waitForTimeout(300);
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
   await page.waitForTimeout(300);
+}
+
+async function dragElement(page, locator, offset) {
+  await startDrag(page, locator, offset);
   await page.mouse.up();
 }
 
@@ -47,6 +53,16 @@ test("dragging a row stores the new order", async ({ page, app }) => {
   await expect(locateRows(page)).toHaveText([/Denver/, /Tokyo/, /Newport/]);
   await page.reload();
   await expect(locateRows(page)).toHaveText([/Denver/, /Tokyo/, /Newport/]);
+});
+
+test("dragging to the edge scrolls a long list, also on a second visit", async ({ page, app }) => {
+  await app.open("/places", { places: buildSeedPlaces(20) });
+  await openTab(page, "Settings");
+  await openTab(page, "Places");
+
+  await startDrag(page, page.getByTestId("drag-handle").first(), { offsetY: 670 });
+
+  await expect(page.getByText("Place 20", { exact: true })).toBeInViewport();
 });
 
 test("swiping a row deletes its place", async ({ page, app }) => {

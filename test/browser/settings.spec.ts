@@ -61,6 +61,18 @@ test("the ambient brightness stops at 20% and is stored", async ({ page, app }) 
   await expect(page.getByRole("button", { name: /^Ambient brightness/ })).toContainText("20%");
 });
 
+test("dragging the slider sets the ambient brightness", async ({ page, app }) => {
+  await app.open("/settings/brightness", { places: [NEWPORT] });
+
+  // At the default of 60% the thumb is in the center.
+  await page.getByRole("group", { name: "Ambient brightness" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width, 500, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText("100%")).toBeVisible();
+});
+
 test("the disclaimer is on Settings", async ({ page, app }) => {
   await openSettings(app);
 
