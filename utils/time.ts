@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { resolveZone } from "./timezone";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -11,12 +12,12 @@ export type IsoDate = string;
 const LOCALE = "en-US";
 
 export function toZonedDateTime(instant: number, timezone: string): DateTime {
-  return DateTime.fromMillis(instant, { zone: timezone, locale: LOCALE });
+  return DateTime.fromMillis(instant, { zone: resolveZone(timezone), locale: LOCALE });
 }
 
 /** Returns the start of `date` in `timezone`. */
 export function parseIsoDate(date: IsoDate, timezone = "utc"): DateTime {
-  return DateTime.fromISO(date, { zone: timezone, locale: LOCALE });
+  return DateTime.fromISO(date, { zone: resolveZone(timezone), locale: LOCALE });
 }
 
 export function getLocalDate(instant: number, timezone: string): IsoDate {
