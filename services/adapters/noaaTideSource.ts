@@ -1,19 +1,37 @@
 import type { TideCurve } from "@/almanac/tides/report";
 import type { TideStation } from "@/almanac/tides/station";
-import { DAY_MS, toZonedDateTime } from "@/utils/time";
+import { DAY_MS, MINUTE_MS, toZonedDateTime } from "@/utils/time";
 import type { TideSource } from "../tideSource";
-import { fetchJson } from "./http";
+import { fetchJson, hasErrorStatus } from "./http";
 import { parseCurve, parseExtremes, parseStations } from "./noaaParsers";
 
 const STATIONS_PATH = "/mdapi/prod/webapi/stations.json";
 const PREDICTIONS_PATH = "/api/prod/datagetter";
 // Seven days from today, plus yesterday, so that an extreme always precedes the present.
 const RANGE_HOURS = 192;
+// The list is 2 MB, which a weak mobile connection cannot load within the default timeout.
+const STATIONS_TIMEOUT_MS = MINUTE_MS;
+// NOAA throttles an address with HTTP 403, and further requests prolong the block.
+const THROTTLE_PAUSE_MS = MINUTE_MS;
 
 export function createNoaaTideSource(baseUrl: string): TideSource {
+  let lastThrottleTime = -Infinity;
+
+  async function sendRequest(path: string, params: object, timeoutMs?: number) {
+    if (Math.abs(Date.now() - lastThrottleTime) < THROTTLE_PAUSE_MS) {
+      throw new Error(`NOAA requests are paused for ${THROTTLE_PAUSE_MS} ms after HTTP 403`);
+    }
+    try {
+      return await fetchJson(baseUrl, path, params, { timeoutMs });
+    } catch (error) {
+      if (hasErrorStatus(error, 403)) lastThrottleTime = Date.now();
+      throw error;
+    }
+  }
+
   /** Without `interval`, NOAA sends the 6-minute curve. */
   function requestPredictions(station: TideStation, now: number, interval?: "hilo") {
-    return fetchJson(baseUrl, PREDICTIONS_PATH, {
+    return sendRequest(PREDICTIONS_PATH, {
       product: "predictions",
       station: station.id,
       begin_date: toZonedDateTime(now - DAY_MS, "utc").toFormat("yyyyMMdd"),
@@ -40,7 +58,8 @@ export function createNoaaTideSource(baseUrl: string): TideSource {
 
   return {
     async fetchStations() {
-      return parseStations(await fetchJson(baseUrl, STATIONS_PATH, { type: "tidepredictions" }));
+      const params = { type: "tidepredictions" };
+      return parseStations(await sendRequest(STATIONS_PATH, params, STATIONS_TIMEOUT_MS));
     },
 
     async fetchPredictions(station, now) {

@@ -4,7 +4,7 @@ import { weatherReportSchema } from "@/almanac/weather/report";
 import { roundCoordinates } from "@/utils/coordinates";
 import type { Geocoder } from "../geocoder";
 import type { WeatherSource } from "../weatherSource";
-import { fetchJson, isNotFoundError } from "./http";
+import { fetchJson, hasErrorStatus } from "./http";
 
 export function createServerClient(baseUrl: string): WeatherSource & Geocoder {
   return {
@@ -14,7 +14,7 @@ export function createServerClient(baseUrl: string): WeatherSource & Geocoder {
     },
 
     async searchPlaces(query, signal) {
-      const body = await fetchJson(baseUrl, "/v1/places", { q: query }, signal);
+      const body = await fetchJson(baseUrl, "/v1/places", { q: query }, { signal });
       return v.parse(v.array(searchResultSchema), body);
     },
 
@@ -23,7 +23,7 @@ export function createServerClient(baseUrl: string): WeatherSource & Geocoder {
         const body = await fetchJson(baseUrl, "/v1/places/nearest", roundCoordinates(coordinates));
         return v.parse(searchResultSchema, body);
       } catch (error) {
-        if (isNotFoundError(error)) return null;
+        if (hasErrorStatus(error, 404)) return null;
         throw error;
       }
     },

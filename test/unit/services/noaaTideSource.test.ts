@@ -1,11 +1,20 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from "vitest";
 import { findNearbyStations } from "@/almanac/tides/station";
 import { getTideHeightM, getUpcomingExtremes } from "@/almanac/tides/tideState";
 import { NOAA_FAULTS } from "@/dev/providers/controls";
 import { startProviders } from "@/dev/providers/providers";
 import { createNoaaTideSource } from "@/services/adapters/noaaTideSource";
 import { getDistanceKm } from "@/utils/coordinates";
-import { HOUR_MS } from "@/utils/time";
+import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 
 const NOW = Date.parse("2027-01-07T00:05:00Z");
 const REFERENCE_STATION_ID = "9435380";
@@ -23,10 +32,12 @@ function fetchReport(stationId) {
 
 beforeAll(async () => {
   providers = await startProviders();
-  tideSource = createNoaaTideSource(providers.url);
-  stations = await tideSource.fetchStations();
+  stations = await createNoaaTideSource(providers.url).fetchStations();
 });
-beforeEach(() => providers.reset());
+beforeEach(() => {
+  providers.reset();
+  tideSource = createNoaaTideSource(providers.url);
+});
 afterAll(() => providers.close());
 
 describe("a reference station", () => {
@@ -102,8 +113,29 @@ describe("a failing provider", () => {
     },
   );
 
-  test("times out after 10 s", async () => {
-    providers.update({ noaa: { delayMs: 30_000 } });
-    await expect(fetchReport(REFERENCE_STATION_ID)).rejects.toThrow("timeout of 10000ms");
+  test("a delay of 11 s times out the predictions but not the station list", async () => {
+    providers.update({ noaa: { delayMs: 11_000 } });
+    const requests = [fetchReport(REFERENCE_STATION_ID), tideSource.fetchStations()];
+    const results = await Promise.allSettled(requests);
+    expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
+  });
+});
+
+describe("after HTTP 403", () => {
+  beforeEach(async () => {
+    providers.update({ noaa: { fault: "403" } });
+    await expect(tideSource.fetchStations()).rejects.toThrow("403");
+    providers.reset();
+  });
+
+  test("no request is sent for any station", async () => {
+    await expect(fetchReport(REFERENCE_STATION_ID)).rejects.toThrow("paused");
+    expect(providers.getState().callCounts).toMatchObject({ extremes: 0, curve: 0 });
+  });
+
+  test("requests resume a minute later", async () => {
+    vi.setSystemTime(Date.now() + MINUTE_MS);
+    onTestFinished(() => void vi.useRealTimers());
+    expect((await fetchReport(REFERENCE_STATION_ID)).extremes).not.toEqual([]);
   });
 });
