@@ -17,6 +17,11 @@ const stationListSchema = v.object({ fetchTime: v.number(), stations: v.array(ti
 
 type StationList = v.InferOutput<typeof stationListSchema>;
 
+/** The age is absolute, so a list also expires after the clock is set back. */
+function isExpired({ fetchTime }: StationList): boolean {
+  return Math.abs(Date.now() - fetchTime) >= STATION_LIST_MAX_AGE_MS;
+}
+
 /** The cached list of tide stations. It is large, so it loads on demand and not with the store. */
 export class StationCatalog {
   private cachedList: StationList | null = null;
@@ -34,9 +39,7 @@ export class StationCatalog {
 
   private async loadList(): Promise<StationList> {
     this.cachedList ??= await this.readList();
-    if (this.cachedList && Date.now() - this.cachedList.fetchTime < STATION_LIST_MAX_AGE_MS) {
-      return this.cachedList;
-    }
+    if (this.cachedList && !isExpired(this.cachedList)) return this.cachedList;
     try {
       const stations = await this.services.tides.fetchStations();
       this.cachedList = { fetchTime: Date.now(), stations };

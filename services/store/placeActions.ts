@@ -15,7 +15,7 @@ import { FOLLOW_APP } from "@/almanac/widgetConfig";
 import { roundCoordinates, type Coordinates } from "@/utils/coordinates";
 import { updatePreferences } from "./preferenceActions";
 import { pruneReports } from "./reportActions";
-import { selectActivePlace, selectPlace } from "./selectors";
+import { selectActivePlace, selectPlace, selectReports } from "./selectors";
 import type { AppStore } from "./state";
 
 /** Replaces the list and, in the same update, drops the reports and bindings of removed places. */
@@ -116,12 +116,16 @@ export function movePlace(store: AppStore, placeId: string, toIndex: number): vo
 
 /**
  * Creates the current-location place, or resets its name, zone and station after a move of more
- * than 10 km. A shorter move changes nothing.
+ * than 10 km. It follows `timezone`, the device's, until a town or the weather supplies a zone.
  */
 export function setCurrentPosition(store: AppStore, position: Coordinates, timezone: string): void {
   const state = store.getState();
   const previous = selectPlace(state, CURRENT_LOCATION_ID);
-  if (previous && !hasRelocated(previous, position)) return;
+  if (previous && !hasRelocated(previous, position)) {
+    const usesDeviceZone = previous.countryCode === null && !selectReports(state, previous).weather;
+    if (usesDeviceZone) updatePlace(store, CURRENT_LOCATION_ID, { timezone });
+    return;
+  }
 
   const locationFields = {
     ...roundCoordinates(position),

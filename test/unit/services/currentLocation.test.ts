@@ -99,6 +99,18 @@ test("with no town in range, the place takes the weather's zone", async () => {
   });
 });
 
+test("with no town and no weather, the place follows a change of the device's zone", async () => {
+  const services = createPermittedServices();
+  services.weather.fetchWeather.mockRejectedValue(new Error("offline"));
+  services.geocoder.findNearestPlace.mockRejectedValue(new Error("offline"));
+  const { store } = await startLoadedRuntime(services);
+
+  services.device.getTimezone = () => "America/New_York";
+  await reopenApp(services);
+
+  expect(store.getState().places[0].timezone).toBe("America/New_York");
+});
+
 test("no station is linked while the country is unknown because the lookup failed", async () => {
   const services = createPermittedServices();
   services.geocoder.findNearestPlace.mockRejectedValue(new Error("timeout"));
