@@ -4,6 +4,7 @@ const releaseConfig = require("../metro.config");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, "..")];
+config.cacheVersion = releaseConfig.cacheVersion;
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;
