@@ -36,6 +36,30 @@ const adapterZone = {
   message: "Only entry points import adapters.",
 };
 
+const PHONE_FILES = [...PURE_DIRECTORIES, "services", "contexts", "components", "app"]
+  .map((directory) => `${directory}/**`)
+  .concat(entryZone.target);
+
+// Chromium and Node have all of these, so no test would notice their use.
+const HERMES_MESSAGE = "Hermes on the phone lacks it.";
+const MISSING_GLOBALS = [
+  ...["window", "document", "navigator", "location", "localStorage", "crypto", "Buffer"],
+  ...["Iterator", "FinalizationRegistry", "Temporal"],
+].map((name) => ({ name, message: HERMES_MESSAGE }));
+const MISSING_PROPERTIES = [
+  { property: "toSorted" },
+  { property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "RegExp", property: "escape" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const MISSING_SYNTAX = {
+  // An iterator helper, as in `map.values().filter(...)`.
+  selector:
+    "MemberExpression[property.name!='next'] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]",
+  message: "Hermes on the phone lacks iterator helpers. Spread the iterator into an array.",
+};
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "build", "ios", "android", "dev/ios", "dev/android"]),
   expoConfig,
@@ -51,6 +75,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
+    files: PHONE_FILES,
+    rules: {
+      "no-restricted-globals": ["error", "__DEV__", ...MISSING_GLOBALS],
+      "no-restricted-properties": ["error", ...MISSING_PROPERTIES],
+      "no-restricted-syntax": ["error", MISSING_SYNTAX],
+    },
+  },
+  {
     files: PURE_DIRECTORIES.map((directory) => `${directory}/**`),
     rules: {
       "no-restricted-imports": [
@@ -59,11 +91,16 @@ module.exports = defineConfig([
       ],
       "no-restricted-properties": [
         "error",
+        ...MISSING_PROPERTIES,
         { object: "Date", property: "now" },
         { object: "DateTime", property: "now" },
         { object: "Math", property: "random" },
       ],
-      "no-restricted-syntax": ["error", "NewExpression[callee.name='Date'][arguments.length=0]"],
+      "no-restricted-syntax": [
+        "error",
+        MISSING_SYNTAX,
+        "NewExpression[callee.name='Date'][arguments.length=0]",
+      ],
     },
   },
 ]);
