@@ -37,6 +37,12 @@ describe.each(inject("roots"))("Android, $name root", ({ directory }) => {
     ]);
   });
 
+  // Mirroring swaps `left` and `right`, which displaces the scene's layers and the pager's pages.
+  test("keeps a left-to-right layout under a right-to-left system language", () => {
+    const file = path.join(directory, "android/app/src/main/res/values/strings.xml");
+    expect(readFileSync(file, "utf8")).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
+  });
+
   test("registers the font under the family name that iOS uses", () => {
     const file = path.join(directory, "android/app/src/main/java/app/ebbsky/MainApplication.kt");
     expect(readFileSync(file, "utf8")).toContain('addCustomFont(this, "PublicSans-Regular"');
