@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from "react-native";
 import { SafeAreaView, type Edge } from "react-native-safe-area-context";
 import type { IconButtonProps } from "./IconButton";
 import { ScreenHeader } from "./ScreenHeader";
@@ -37,14 +44,21 @@ export function Screen({
         <ScreenHeader title={title} hasBackButton={hasBackButton} action={headerAction} />
       </View>
       {isScrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.column, styles.content]}
+        // The keyboard does not resize Android's edge-to-edge window. iOS adjusts the insets.
+        <KeyboardAvoidingView
+          enabled={Platform.OS === "android"}
+          behavior="padding"
+          style={styles.screen}
         >
-          {children}
-        </ScrollView>
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        </KeyboardAvoidingView>
       ) : (
         <View style={[styles.column, styles.screen]}>{children}</View>
       )}

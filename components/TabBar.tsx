@@ -3,7 +3,7 @@ import landscapeIcon from "@iconify-icons/ic/baseline-landscape";
 import placeIcon from "@iconify-icons/ic/baseline-place";
 import settingsIcon from "@iconify-icons/ic/baseline-settings";
 import wavesIcon from "@iconify-icons/ic/baseline-water";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AppPressable } from "./AppPressable";
 import { Icon } from "./Icon";
@@ -17,6 +17,10 @@ const TABS = [
   { routeName: "settings", label: "Settings", icon: settingsIcon },
 ];
 
+// iOS has no traits for "tablist" and "tab". To VoiceOver, a tab is a button in a tab bar.
+const TAB_LIST_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 /** Excludes the bottom safe-area inset. */
 export const TAB_BAR_HEIGHT = scaleSize(56);
 
@@ -28,11 +32,11 @@ interface TabBarProps {
 export function TabBar({ activeRouteName, onSelect }: TabBarProps) {
   return (
     <SafeAreaView edges={["bottom", "left", "right"]} style={styles.bar}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => (
           <AppPressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={routeName === activeRouteName}
             onPress={() => onSelect(routeName)}

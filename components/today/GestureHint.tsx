@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { useIsScreenVisible } from "@/contexts/useIsScreenVisible";
 import { usePreference, useUpdatePreferences } from "@/contexts/usePreferences";
 import { AppPressable } from "../AppPressable";
 import { Badge } from "./Badge";
@@ -7,18 +8,19 @@ const HINT_DURATION_MS = 15_000;
 const HINT_TEXT =
   "Tap to hide the text · Hold for ambient mode\nSwipe between places · Drag below to look ahead";
 
-/** Shown once, until it is pressed, a gesture is used or `HINT_DURATION_MS` passes. */
+/** Shown once, until it is pressed, a gesture is used or it is visible for `HINT_DURATION_MS`. */
 export function GestureHint() {
   const isDismissed = usePreference("gestureHintDismissed");
+  const isScreenVisible = useIsScreenVisible();
   const updatePreferences = useUpdatePreferences();
   const dismissHint = () => updatePreferences({ gestureHintDismissed: true });
   const handleTimeout = useEffectEvent(dismissHint);
 
   useEffect(() => {
-    if (isDismissed) return;
+    if (isDismissed || !isScreenVisible) return;
     const timer = setTimeout(() => handleTimeout(), HINT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isDismissed]);
+  }, [isDismissed, isScreenVisible]);
 
   if (isDismissed) return null;
   return (

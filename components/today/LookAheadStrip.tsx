@@ -57,7 +57,8 @@ export function LookAheadStrip({ place, instant, onChange }: LookAheadStripProps
   return (
     <View
       accessible
-      role="slider"
+      // With `role="slider"`, VoiceOver could not adjust it: iOS has a trait only for this name.
+      accessibilityRole="adjustable"
       aria-label="Look ahead"
       aria-valuemin={0}
       aria-valuemax={LOOK_AHEAD_HOUR_COUNT}

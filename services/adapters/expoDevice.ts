@@ -26,7 +26,12 @@ export const expoDevice: Device = {
 
   observeConnection(listener) {
     const notifyListener = ({ isConnected }: NetworkState) => listener(isConnected !== false);
+    const readNetworkState = () => void getNetworkStateAsync().then(notifyListener);
     addNetworkStateListener(notifyListener);
-    void getNetworkStateAsync().then(notifyListener);
+    // Android reports no connection to a restricted background app, and no event when that ends.
+    AppState.addEventListener("change", (status) => {
+      if (status === "active") readNetworkState();
+    });
+    readNetworkState();
   },
 };

@@ -6,7 +6,7 @@ import { AppRegistry } from "react-native";
 
 /**
  * Runs the release entry with no network, and renders the component that it registers.
- * An entry runs once per module registry, so each test file boots once.
+ * An entry runs once per module registry, so later calls in a test file share its store.
  */
 export async function bootApp(storageEntries) {
   await AsyncStorage.multiSet(storageEntries);

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { openTab } from "./openTab";
 
 export async function openFromSettings(rowName) {
-  await userEvent.press(await screen.findByRole("tab", { name: "Settings" }));
+  await openTab("Settings");
   await userEvent.press(await screen.findByRole("button", { name: rowName }));
 }

@@ -3,6 +3,7 @@ import { fireEventAsync, screen, userEvent, within } from "@testing-library/reac
 import { buildSeedPlaces } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
+import { openTab } from "./openTab";
 
 async function performAction(placeName, actionName) {
   const row = await screen.findByRole("button", { name: placeName });
@@ -16,7 +17,7 @@ function listPlaceNames() {
 
 test("a screen reader edits the list of places without gestures", async () => {
   await bootApp(buildStorageEntries({ places: buildSeedPlaces(4) }));
-  await userEvent.press(await screen.findByRole("tab", { name: "Places" }));
+  await openTab("Places");
 
   await performAction("Place 1", "moveDown");
   await performAction("Place 1", "moveDown");

@@ -1,15 +1,16 @@
 import { expect, test } from "@jest/globals";
-import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import axios from "axios";
 import { RefreshControl } from "react-native";
 import { buildWeatherReport } from "../support/reportFixtures";
 import { DENVER } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
+import { openTab } from "./openTab";
 
 test("pulling down on Forecast fetches the weather", async () => {
   await bootApp(buildStorageEntries({ places: [DENVER] }));
-  await userEvent.press(await screen.findByRole("tab", { name: "Forecast" }));
+  await openTab("Forecast");
   await screen.findByRole("button", { name: "Try again" });
   const report = buildWeatherReport(Date.now(), DENVER.timezone);
   axios.defaults.adapter = async () => ({ status: 200, data: report });

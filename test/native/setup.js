@@ -25,7 +25,7 @@ jest.mock(
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("expo-network", () => ({
   ...jest.requireActual("expo-network"),
-  getNetworkStateAsync: async () => ({ isConnected: false }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: false })),
 }));
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),

@@ -1,15 +1,12 @@
 import { expect, jest, test } from "@jest/globals";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { getLocationKey } from "@/services/store/selectors";
 import { DAY_MS } from "@/utils/time";
 import { buildTideReport, buildWeatherReport } from "../support/reportFixtures";
 import { NEWPORT } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-
-async function openTab(name) {
-  await userEvent.press(await screen.findByRole("tab", { name }));
-}
+import { openTab } from "./openTab";
 
 test("every tab renders cached data without an error", async () => {
   const consoleError = jest.spyOn(console, "error");
