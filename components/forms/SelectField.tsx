@@ -1,9 +1,13 @@
 import closeIcon from "@iconify-icons/ic/baseline-close";
+import selectIcon from "@iconify-icons/ic/baseline-unfold-more";
 import { useState } from "react";
-import { Modal, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { AppPressable } from "../AppPressable";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
 import { Screen } from "../Screen";
-import { ValueRow } from "../ValueRow";
+import { scaleSize } from "../theme";
 import { OptionButton } from "./OptionButton";
 import type { RadioOption } from "./RadioField";
 
@@ -32,7 +36,15 @@ export function SelectField<Value extends string>({
 
   return (
     <>
-      <ValueRow label={label} value={selectedOption?.label ?? ""} onPress={() => setIsOpen(true)} />
+      <AppPressable onPress={() => setIsOpen(true)} style={styles.field}>
+        <View style={styles.text}>
+          <AppText variant="label" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText variant="title">{selectedOption?.label}</AppText>
+        </View>
+        <Icon source={selectIcon} size={scaleSize(26)} color="secondaryText" />
+      </AppPressable>
       {isOpen && (
         <Modal
           aria-label={label}
@@ -66,3 +78,8 @@ export function SelectField<Value extends string>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1 },
+});
