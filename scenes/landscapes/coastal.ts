@@ -1,19 +1,19 @@
-// A lighthouse on an arched headland, above a cove whose sand and pools the ebb uncovers.
+// A lighthouse on a chalk headland, above a cove whose sand and pools the ebb uncovers.
 import { drawTidalSea } from "../kit/tidalSea";
 import type { Landscape } from "../landscape";
 import { drawBeach, drawTidePools, SHORE } from "./coastal/beach";
+import { drawMooredBoat } from "./coastal/boat";
 import { drawDune } from "./coastal/dune";
-import { drawFootbridge, drawHeadland } from "./coastal/headland";
+import { drawHeadland } from "./coastal/headland";
 import { drawGulls, drawSailboat, drawWhale } from "./coastal/life";
-import { drawBeam, drawKeepersHouse, drawLighthouse } from "./coastal/lighthouse";
-import { drawDistantCapes, drawMainland } from "./coastal/mainland";
+import { drawBeam, drawCottages, drawLighthouse } from "./coastal/lighthouse";
+import { drawDistantCapes, drawDistantForest, drawMainland } from "./coastal/mainland";
 import { HORIZON_Y, MATERIALS } from "./coastal/materials";
-import { drawIntertidalRock, drawSeaStacks } from "./coastal/seaStacks";
 
 export const coastal: Landscape = {
   materials: MATERIALS,
   horizonY: HORIZON_Y,
-  subject: { x: 850, y: 452, width: 300, height: 470 },
+  subject: { x: 800, y: 442, width: 400, height: 462 },
   draw(canvas) {
     drawDistantCapes(canvas);
     drawBeach(canvas);
@@ -21,12 +21,11 @@ export const coastal: Landscape = {
     drawTidalSea(canvas, SHORE);
     drawSailboat(canvas);
     drawWhale(canvas);
-    drawIntertidalRock(canvas);
-    drawMainland(canvas);
-    drawSeaStacks(canvas);
+    drawDistantForest(canvas);
     drawHeadland(canvas);
-    drawFootbridge(canvas);
-    drawKeepersHouse(canvas);
+    drawMainland(canvas);
+    drawMooredBoat(canvas);
+    drawCottages(canvas);
     drawLighthouse(canvas);
     drawBeam(canvas);
     drawGulls(canvas);

@@ -14,28 +14,29 @@ const { sand, wetSand, wetRock, weed, redPaint } = MATERIALS;
 
 export const SHORE: Shore = {
   horizonY: HORIZON_Y,
-  lowWaterLine:
-    "M0 890 420 892 700 882 840 872 960 850 1100 838 1300 834 1440 818 1640 790 2000 768",
-  highWaterScale: 1.38,
-  deepWaterY: 820,
+  lowWaterLine: "M0 800 420 796 700 794 860 790 980 786 1080 776 1250 756 1500 728 2000 715",
+  highWaterScale: 1.86,
+  deepWaterY: 752,
   shallows: MATERIALS.shallows,
 };
 
-const POOLS = `M868 906 900 893 950 892 985 886 1022 892 990 902 962 903 935 913 890 914
-  M1040 872 1075 862 1130 861 1172 866 1140 873 1112 880 1066 881
-  M520 925 560 914 640 915 690 922 630 930 570 934
-  M1250 862 1290 852 1350 852 1372 859 1320 867`;
+const POOLS = `M770 866 800 850 850 852 884 858 930 866 900 878 866 876 836 888 786 882
+  M968 884 1000 866 1050 868 1090 858 1150 864 1160 878 1110 882 1080 898 1010 900
+  M470 866 520 850 600 852 660 862 600 874 530 880
+  M200 872 250 858 330 860 370 872 290 884`;
 
 const POOL_ROCKS: Rock[] = [
-  { x: 548, y: 920, width: 34, height: 14 },
-  { x: 672, y: 926, width: 22, height: 9 },
-  { x: 888, y: 902, width: 32, height: 15 },
-  { x: 913, y: 897, width: 15, height: 7 },
-  { x: 1008, y: 898, width: 24, height: 10 },
-  { x: 1058, y: 871, width: 20, height: 9 },
-  { x: 1150, y: 871, width: 36, height: 17, lean: 0.1 },
-  { x: 1178, y: 873, width: 17, height: 7 },
-  { x: 1352, y: 858, width: 30, height: 13 },
+  { x: 236, y: 882, width: 50, height: 18 },
+  { x: 350, y: 868, width: 30, height: 12 },
+  { x: 500, y: 860, width: 44, height: 18 },
+  { x: 632, y: 872, width: 30, height: 12 },
+  { x: 792, y: 858, width: 46, height: 22 },
+  { x: 828, y: 853, width: 22, height: 10 },
+  { x: 896, y: 882, width: 34, height: 13 },
+  { x: 990, y: 876, width: 32, height: 14 },
+  { x: 1066, y: 902, width: 30, height: 11 },
+  { x: 1112, y: 862, width: 20, height: 9 },
+  { x: 1146, y: 876, width: 44, height: 21, lean: 0.1 },
 ];
 
 const WEED =
@@ -46,18 +47,21 @@ const STARFISH = "M0-6 1.5-2 6-2 2.5 1 4 5 0 2.6-4 5-2.5 1-6-2-1.5-2";
 export function drawBeach(canvas: Canvas): void {
   const flats = createRect(0, 750, STAGE_WIDTH, STAGE_HEIGHT - 750);
   canvas.fill(flats, wetSand.lit);
-  canvas.fill(flats, createVerticalGradient(835, 935, createFadeStops(SLOTS.skyHorizon, [0.4, 0])));
+  canvas.fill(
+    flats,
+    createVerticalGradient(780, 900, createFadeStops(SLOTS.skyHorizon, [0.55, 0.08])),
+  );
   const driftLine = scaleToHighWater(SHORE, createShoreLine(SHORE, -7, 4));
   canvas.fill(
     closeLine(driftLine, STAGE_HEIGHT),
-    createVerticalGradient(905, 990, [sand.lit, sand.mid]),
+    createVerticalGradient(880, 990, [sand.lit, sand.mid]),
   );
 }
 
 function createSandRipples(): Outline[] {
   const random = createRandom("sand");
   return scatterPositions(random, 0, STAGE_WIDTH, 26).flatMap((x) => {
-    const y = random(878, 940);
+    const y = random(820, 915);
     return [0, 1, 2].map((row) => createLens(x + row * 9, y + row * 4.5, random(22, 48), 1.1));
   });
 }
@@ -67,10 +71,13 @@ export function drawTidePools(canvas: Canvas): void {
   if (!canvas.isGlance) canvas.fill(createSandRipples(), createSolid(wetSand.shade, 0.2));
   const pools = parseOutlines(POOLS).map(smoothOutline);
   canvas.fill(
-    pools.map((pool) => transformOutline(pool, { y: -1.8 })),
-    wetSand.mid,
+    pools.map((pool) => transformOutline(pool, { y: -2.6 })),
+    wetSand.shade,
   );
-  canvas.fill(pools, createVerticalGradient(850, 920, [SLOTS.waterFar, SLOTS.skyMiddle]));
+  canvas.fill(
+    pools,
+    createVerticalGradient(850, 900, [SLOTS.skyLower, SLOTS.waterFar, SLOTS.waterMiddle]),
+  );
   drawRocks(canvas, POOL_ROCKS, wetRock);
   canvas.fill(
     POOL_ROCKS.flatMap(({ x, y, width }) => transformPath(WEED, { x, y, scale: width / 38 })),
@@ -79,8 +86,8 @@ export function drawTidePools(canvas: Canvas): void {
   if (canvas.isGlance) return;
   canvas.fill(
     [
-      ...transformPath(STARFISH, { x: 968, y: 909, scaleY: 0.6, rotationDeg: 8 }),
-      ...transformPath(STARFISH, { x: 1128, y: 885, scale: 0.8, scaleY: 0.6, rotationDeg: -10 }),
+      ...transformPath(STARFISH, { x: 944, y: 888, scale: 1.5, scaleY: 0.6, rotationDeg: 8 }),
+      ...transformPath(STARFISH, { x: 1046, y: 856, scale: 1.1, scaleY: 0.6, rotationDeg: -10 }),
     ],
     redPaint.lit,
   );

@@ -12,7 +12,7 @@ import { MATERIALS } from "./materials";
 const { dune, weed, thrift, wetRock } = MATERIALS;
 
 const CREST = parseOutline(
-  "M0 915Q150 905 300 950Q450 985 600 950Q740 905 850 945Q960 980 1080 968Q1180 958 1280 938Q1400 925 1520 958Q1680 975 1820 925Q1920 900 2000 905",
+  "M0 915Q150 905 300 950Q450 985 600 950Q740 915 850 950Q960 980 1080 968Q1180 958 1280 938Q1400 925 1520 958Q1680 975 1820 925Q1920 900 2000 905",
 );
 const GROUND = flattenLine(CREST);
 
@@ -62,11 +62,11 @@ export function drawDune(canvas: Canvas): void {
     wetRock,
   );
   canvas.fill(
-    createGrass(canvas, scatterTufts(36)),
+    createGrass(canvas, scatterTufts(28)),
     createVerticalGradient(870, 975, [weed.lit, dune.lit]),
   );
   canvas.fill(
-    [closeLine(CREST, STAGE_HEIGHT + 1), ...createGrass(canvas, scatterTufts(50))],
+    [closeLine(CREST, STAGE_HEIGHT + 1), ...createGrass(canvas, scatterTufts(44))],
     createVerticalGradient(880, 990, [dune.lit, dune.shade]),
   );
   drawThrift(canvas);

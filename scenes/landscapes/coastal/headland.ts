@@ -1,78 +1,75 @@
 import type { Canvas } from "@/scenes/canvas";
-import { flattenLine, getLineY } from "@/scenes/kit/edges";
-import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
-import { createRect, createStroke } from "@/scenes/kit/primitives";
+import { parseOutlines } from "@/scenes/kit/outline";
+import { createFadeStops, createHorizontalGradient } from "@/scenes/kit/paint";
+import { drawRocks, type Rock } from "@/scenes/kit/rocks";
 import { drawFirs } from "@/scenes/kit/trees";
-import { drawCliff, type Cliff } from "./cliff";
+import { SLOTS } from "@/scenes/materials";
+import { drawCliffs, drawWaterlines, type Cliff } from "./cliff";
 import { MATERIALS } from "./materials";
 
-export const HEADLAND_FOOTINGS = [
-  { x: 877, y: 782, width: 38 },
-  { x: 968, y: 790, width: 66 },
-  { x: 1052, y: 799, width: 112 },
-  { x: 1142, y: 790, width: 84 },
-];
+const { chalk, farChalk, fir } = MATERIALS;
 
+/** Its skyline dips below the horizon where the sun sets, and rises again into the mainland. */
 const HEADLAND: Cliff = {
-  // Clockwise from the outer foot of the arch.
-  silhouette: `M858 781 863 766 862 751 870 738 872 716 879 711 883 696 897 687 904 686 907 668 914 662 916 644
-    930 634 1110 634 1140 680 1164 704 1167 722 1163 734 1172 748 1174 766 1181 773 1184 787
-    1166 790 1150 787 1136 792 1110 790 1104 797 1082 796 1066 801 1044 797 1026 800 1010 795 996 796 990 790 968 788 953 792 936 788
-    938 772 933 760 932 742 924 726 913 720 903 728 898 745 899 760 895 770 896 781 886 780 873 784`,
-  leftFaces: `M858 781 863 766 862 751 870 738 872 716 879 711 883 696 897 687 904 686 899 701 890 709 887 731 879 744 880 762 873 784
-    M904 686 907 668 914 662 916 644 958 646 951 668 941 676 938 697 927 708 924 726 913 720 915 700
-    M972 650 1000 655 995 682 981 690 979 716 987 721 966 738 962 768 953 792 936 788 938 772 945 760 946 734 958 716 959 690 969 677
-    M1040 664 1074 668 1068 690 1058 697 1056 716 1041 712 1044 688
-    M1034 722 1054 718 1050 744 1040 752 1038 776 1026 800 1010 795 996 796 1001 776 1011 766 1014 744 1026 736
-    M1104 696 1132 704 1126 728 1130 742 1120 760 1122 791 1110 790 1104 772 1108 750 1100 730`,
-  rightFaces: `M913 720 903 728 898 745 899 760 895 770 896 781 886 780 890 762 889 742 896 720 906 708 915 700
-    M958 646 972 650 969 677 959 690 958 716 946 734 945 760 938 772 933 760 932 742 924 726 936 718 947 696 951 668
-    M1016 656 1040 664 1044 688 1041 712 1034 722 1026 736 1014 744 1011 766 1001 776 996 796 990 790 982 789 988 764 998 750 1000 722 1014 706 1011 684
-    M1088 672 1104 696 1100 730 1108 750 1104 772 1110 790 1104 797 1082 796 1066 801 1072 776 1066 758 1070 738 1062 720 1080 712 1082 692
-    M1146 704 1164 704 1167 722 1163 734 1172 748 1174 766 1181 773 1184 787 1166 790 1150 787 1152 768 1143 752 1147 732`,
-  cracks: `M916 668 946 662 945 665 M874 722 889 716 888 719 M866 756 880 750 880 753 M960 704 1012 690 1012 694 982 700
-    M947 748 998 733 997 737 968 744 M942 774 986 760 985 764 M1014 756 1068 744 1067 748 1040 752 M1004 782 1070 768 1071 772 1036 777
-    M1044 698 1084 686 1083 690 M1104 738 1162 724 1161 728 1130 734 M1108 768 1172 754 1172 758 1140 763`,
-  turf: `M912 646 918 634 942 629 990 623 1050 622 1100 626 1124 644 1142 676 1168 702 1166 709 1148 712 1136 706 1124 710 1112 699 1100 698
-    1090 680 1072 680 1056 669 1036 672 1016 660 996 663 974 653 952 655 934 648
-    M882 697 896 685 905 684 903 691 892 694 M1028 730 1038 717 1054 714 1079 711 1072 719 1058 722 1052 728 1042 724`,
-  sunlitTurf: `M914 640Q918 629 940 626Q990 618 1050 619Q1104 618 1122 638Q1136 660 1146 678Q1156 692 1168 702Q1146 704 1132 688Q1114 660 1080 654Q1030 652 990 644Q950 643 914 640`,
+  rim: "M920 630 946 640 960 642 974 641 1008 658 1018 660 1046 660 1074 680 1096 686 1150 700",
+  foot: "M926 746 944 753 966 754 990 747 1004 757 1036 761 1058 754 1078 760 1110 762 1150 760",
+  skyline: `M918 632Q922 621 946 618Q1010 609 1080 613Q1120 616 1156 638Q1200 660 1260 658Q1330 656 1420 622
+    Q1520 586 1660 586Q1820 560 2000 552L2000 780 1150 780`,
 };
 
-const FOOTPATH = "M966 635Q1010 643 1060 641Q1104 641 1118 656Q1130 674 1138 686Q1146 699 1162 702";
-const FENCE = "M984 648Q1030 657 1072 659Q1100 663 1114 682";
-const BRIDGE_DECK = "M1156 703Q1224 709 1294 703";
-const BRIDGE_CABLE = "M1140 690 1162 674Q1224 724 1288 674L1310 700";
-const BRIDGE_TOWERS =
-  "M1159.5 706 1160.5 671 1163.5 671 1164.5 706 M1285.5 706 1286.5 671 1289.5 671 1290.5 706";
+const SEA_STACKS: Cliff[] = [
+  { rim: "M820 662 828 644 833 647 840 668", foot: "M800 736 817 741 829 742 849 737" },
+  { rim: "M768 724 776 710 783 712 789 726", foot: "M758 750 773 754 783 754 797 750" },
+  {
+    rim: "M468 612 488 613 494 612 508 609 528 620 533 622 548 634",
+    foot: "M440 730 462 738 492 739 510 733 522 741 548 741 574 733",
+    skyline: "M466 615Q478 598 502 599Q532 604 550 637",
+  },
+  { rim: "M592 700 598 682 603 685 610 704", foot: "M584 744 596 749 608 749 626 745" },
+  { rim: "M196 690 208 664 216 668 228 696", foot: "M172 742 199 748 216 748 246 743" },
+  { rim: "M262 734 268 726 276 727 282 736", foot: "M254 750 266 753 278 753 291 750" },
+];
 
+/** The inlet behind the cove's cliff. Its shade separates the two. */
+const INLET_SHADOW =
+  "M1018 662 1046 662 1074 682 1096 688 1150 700 1150 760 1078 760 1058 754 1036 761 1018 759";
+
+const FAR_STACKS: Rock[] = [
+  { x: 330, y: 660, width: 30, height: 34, topWidth: 0.3 },
+  { x: 360, y: 662, width: 14, height: 16 },
+  { x: 664, y: 652, width: 18, height: 17 },
+  { x: 868, y: 654, width: 20, height: 34, topWidth: 0.25 },
+];
+
+const ARCH = {
+  silhouette: `M926 630 910 635 903 645 894 650 888 670 881 679 879 702 872 714 871 731 865 744 878 748 892 745
+    892 726 897 712 898 696 905 683 912 679 919 688 921 708 926 722 924 744 940 744 940 640`,
+  leftFace:
+    "M926 630 910 635 903 645 894 650 888 670 881 679 879 702 872 714 871 731 865 744 878 748 882 728 887 712 888 692 897 674 906 664 916 661 928 668",
+  underside:
+    "M885 747 892 745 892 726 897 712 898 696 905 683 912 679 919 688 921 708 926 722 924 744 940 744 932 684 914 670 902 677 893 695 891 714 887 727",
+  foot: "M865 744 878 748 892 745",
+};
+
+const FIRS = [
+  { x: 1072, y: 618, height: 62 },
+  { x: 1094, y: 622, height: 88 },
+  { x: 1114, y: 628, height: 68 },
+  { x: 1133, y: 635, height: 46 },
+];
+
+/** The chalk headland, its arch and the sea stacks beyond it. */
 export function drawHeadland(canvas: Canvas): void {
-  const firs = [
-    { x: 1058, y: 626, height: 66 },
-    { x: 1082, y: 630, height: 94 },
-    { x: 1104, y: 636, height: 70 },
-    { x: 1122, y: 648, height: 46 },
-  ];
-  drawFirs(canvas, firs, MATERIALS.fir);
-  drawCliff(canvas, HEADLAND);
-  if (!canvas.isGlance) canvas.fill(createStroke(parseOutline(FOOTPATH), 2, 3), MATERIALS.sand.lit);
-}
-
-/** The suspension bridge to the mainland, and the fence that leads to it. */
-export function drawFootbridge(canvas: Canvas): void {
-  const deck = parseOutline(BRIDGE_DECK);
-  const cable = parseOutline(BRIDGE_CABLE);
-  const fence = parseOutline(FENCE);
-  const hangers = Array.from({ length: 13 }, (_, index) => {
-    const x = 1171 + index * 9;
-    const top = getLineY(flattenLine(cable), x) + 1;
-    return createRect(x, top, 0.7, getLineY(flattenLine(deck), x) - top);
-  });
-  const posts = Array.from({ length: 11 }, (_, index) => {
-    const x = 984 + index * 13;
-    return createRect(x - 0.6, getLineY(flattenLine(fence), x) - 2, 1.2, 7.5);
-  });
-  const span = [createStroke(deck, 2.6), createStroke(cable, 1.2), ...parseOutlines(BRIDGE_TOWERS)];
-  canvas.fill(canvas.isGlance ? span : [...span, ...hangers], MATERIALS.redPaint.mid);
-  if (!canvas.isGlance) canvas.fill([...posts, createStroke(fence, 0.8)], MATERIALS.whitewash.lit);
+  const cliffs = [HEADLAND, ...SEA_STACKS];
+  drawRocks(canvas, FAR_STACKS, farChalk);
+  drawWaterlines(canvas, [ARCH, ...cliffs].map(({ foot }) => foot).join(""));
+  drawFirs(canvas, FIRS, fir);
+  canvas.fill(parseOutlines(ARCH.silhouette), chalk.mid);
+  canvas.fill(parseOutlines(ARCH.leftFace), chalk.left);
+  canvas.fill(parseOutlines(ARCH.underside), chalk.shade);
+  drawCliffs(canvas, cliffs);
+  canvas.fill(
+    parseOutlines(INLET_SHADOW),
+    createHorizontalGradient(1018, 1090, createFadeStops(SLOTS.shadow, [0, 0.46])),
+  );
 }

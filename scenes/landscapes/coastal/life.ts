@@ -15,9 +15,9 @@ const WHALE_BACK = "M-8 0Q0-6 12-3L15-5 16-2 24 0";
 const SPOUT = "M-0.6-2Q-1-12-6-16Q-10-23-3-24Q0-28 4-24Q11-23 6-16Q1-12 0.6-2";
 
 export function drawSailboat(canvas: Canvas): void {
-  const position = { x: 868, y: 681, scale: 0.8 };
+  const position = { x: 782, y: 662, scale: 0.8 };
   canvas.addLayer(
-    { opacities: LIFE_OPACITIES, motions: [createCrossingMotion(-240, 110, 420_000)] },
+    { opacities: LIFE_OPACITIES, motions: [createCrossingMotion(-160, 190, 420_000)] },
     () => {
       canvas.fill(transformPath(MAINSAIL, position), whitewash.left);
       canvas.fill(transformPath(JIB_AND_HULL, position), redPaint.lit);
@@ -26,7 +26,7 @@ export function drawSailboat(canvas: Canvas): void {
 }
 
 export function drawWhale(canvas: Canvas): void {
-  const pivot = { x: 782, y: 712 };
+  const pivot = { x: 776, y: 684 };
   const surfacing = createAppearanceMotion(
     { scaleX: 0.6, scaleY: 0.1 },
     { x: -4, scaleX: 1.2 },
@@ -47,9 +47,9 @@ export function drawWhale(canvas: Canvas): void {
 
 export function drawGulls(canvas: Canvas): void {
   const gulls = [
-    { x: 872, y: 536, wingspan: 32, bankDeg: -10 },
-    { x: 902, y: 574, wingspan: 22, bankDeg: 8 },
-    { x: 852, y: 566, wingspan: 16, bankDeg: -4 },
+    { x: 872, y: 516, wingspan: 32, bankDeg: -10 },
+    { x: 902, y: 554, wingspan: 22, bankDeg: 8 },
+    { x: 852, y: 546, wingspan: 16, bankDeg: -4 },
   ];
   drawBirds(canvas, canvas.isGlance ? gulls.slice(0, 2) : gulls, whitewash.lit, iron.mid);
 }

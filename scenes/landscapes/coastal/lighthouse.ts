@@ -15,9 +15,17 @@ import { MATERIALS } from "./materials";
 
 const { whitewash, redPaint, roof, iron } = MATERIALS;
 
-const BASE = { x: 962, y: 633 };
+const BASE = { x: 972, y: 622 };
 const LAMP = { x: BASE.x, y: BASE.y - 143 };
 const BEAM_LENGTH = 400;
+
+/** The keeper's house, then a hamlet that only wide crops show. */
+const COTTAGES = [
+  { x: 1040, y: 621, width: 66 },
+  { x: 1500, y: 734, width: 62 },
+  { x: 1592, y: 760, width: 80 },
+  { x: 1660, y: 714, width: 54 },
+];
 
 // Drawn around the center of the tower's base.
 const TOWER = "M-23 0-23-9-20-11-13-118-17-126 17-126 13-118 20-11 23-9 23 0Q0 4-23 0";
@@ -46,8 +54,8 @@ export function drawLighthouse(canvas: Canvas): void {
   canvas.fill(transformPath(IRONWORK + WINDOWS, BASE), iron.mid);
 }
 
-export function drawKeepersHouse(canvas: Canvas): void {
-  drawHouses(canvas, [{ x: 1030, y: 632, width: 66 }], {
+export function drawCottages(canvas: Canvas): void {
+  drawHouses(canvas, COTTAGES, {
     walls: whitewash,
     roof,
     glass: iron,

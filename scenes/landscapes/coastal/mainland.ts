@@ -1,55 +1,67 @@
 import type { Canvas } from "@/scenes/canvas";
-import { parseOutline } from "@/scenes/kit/outline";
+import { bindOpacity } from "@/scenes/kit/bindings";
+import { flattenLine, getLineY } from "@/scenes/kit/edges";
+import { drawFoliage, type Foliage } from "@/scenes/kit/foliage";
+import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
+import { createVerticalGradient } from "@/scenes/kit/paint";
+import { createRect, createStroke } from "@/scenes/kit/primitives";
 import { drawRidge } from "@/scenes/kit/ridges";
 import { drawFirs, scatterFirs } from "@/scenes/kit/trees";
-import { drawCliff, type Cliff } from "./cliff";
+import { drawCliffs, drawWaterlines, type Cliff } from "./cliff";
 import { HORIZON_Y, MATERIALS } from "./materials";
 
-const { farCape, nearCape, farFir, fir } = MATERIALS;
-
-export const MAINLAND_FOOTINGS = [
-  { x: 1316, y: 790, width: 90 },
-  { x: 1420, y: 800, width: 130 },
-];
-
-const MAINLAND: Cliff = {
-  silhouette: `M1270 788 1276 768 1284 758 1281 738 1286 724 1283 706 1400 694 1520 674 1700 690 2000 700 2000 880 1930 872 1870 858 1790 852
-    1730 836 1640 830 1570 816 1490 812 1478 799 1440 802 1410 798 1362 801 1352 790 1320 788 1296 792`,
-  leftFaces: `M1270 788 1276 768 1284 758 1281 738 1286 724 1283 706 1316 708 1312 734 1303 744 1304 768 1296 792
-    M1376 712 1424 706 1416 738 1402 748 1398 776 1388 799 1362 801 1352 790 1360 764 1372 750
-    M1500 720 1530 696 1572 704 1560 746 1544 758 1540 790 1528 814 1490 812 1478 799 1486 770 1498 756
-    M1660 790 1690 776 1684 808 1672 832 1640 830
-    M1790 770 1846 752 1838 792 1822 806 1816 854 1790 852 1760 844 1770 808 1784 796
-    M1930 812 1968 800 1958 842 1946 874 1930 872 1904 866 1914 836`,
-  rightFaces: `M1338 710 1376 712 1372 750 1360 764 1352 790 1328 788 1334 762 1330 740
-    M1456 700 1510 700 1500 720 1498 756 1486 770 1478 799 1440 802 1448 774 1444 750 1458 730
-    M1596 716 1660 770 1660 790 1640 830 1588 820 1598 790 1590 762
-    M1716 780 1790 770 1784 796 1770 808 1760 844 1730 836 1712 835 1720 808
-    M1876 760 1930 812 1914 836 1904 866 1870 858 1878 826 1868 800`,
-  cracks: `M1284 750 1332 738 1332 742 M1364 768 1446 752 1446 756 1400 763 M1378 736 1452 722 1451 726 M1500 748 1590 730 1590 735 1544 742
-    M1488 788 1594 770 1595 775 1540 781 M1776 816 1870 798 1871 803 1822 810`,
-  turf: `M1280 706 1296 697 1380 688 1450 668 1540 650 1680 642 1820 622 2000 610 2000 806 1966 808 1936 820 1906 800 1878 770 1844 760 1800 776
-    1756 792 1722 790 1692 782 1660 796 1630 764 1602 726 1570 712 1532 704 1502 724 1466 712 1426 714 1384 722 1346 716 1314 716`,
-  sunlitTurf: `M1280 705Q1290 694 1330 692Q1390 688 1450 666Q1520 644 1620 644Q1800 624 2000 606L2000 700Q1880 690 1800 716Q1720 750 1660 720Q1590 680 1520 686Q1440 704 1280 705
-    M1760 760Q1850 722 1930 742Q1970 752 2000 746L2000 780Q1940 790 1900 760Q1850 738 1760 760`,
-};
-
-const FOREST_EDGE = "M1400 682 1540 648 1680 638 1820 624 2000 606";
-const GROVE = "M1600 676 1760 700 1860 690 2000 716";
+const { farCape, nearCape, farFir, fir, turf, shrub, sand, whitewash } = MATERIALS;
 
 const CAPES = [
-  { crest: "M0 606 90 596 200 634 290 630 440 674", material: farCape },
-  { crest: "M1210 674 1330 650 1450 590 1540 598 1680 530 1820 545 2000 490", material: farCape },
-  { crest: "M0 640 70 636 150 658 250 674", material: nearCape },
-  { crest: "M1300 674 1440 634 1560 622 1700 580 1850 584 2000 550", material: nearCape },
+  { crest: "M0 556 90 548 200 588 290 586 440 632", material: farCape },
+  { crest: "M836 632 890 610 940 604 1010 578 1070 584 1130 610 1180 632", material: farCape },
+  { crest: "M1310 632 1450 556 1540 560 1680 500 1820 512 2000 470", material: farCape },
+  { crest: "M0 594 70 590 150 614 250 632", material: nearCape },
 ];
+
+const COVE_CLIFF: Cliff = {
+  rim: "M1082 716 1110 730 1122 733 1142 732 1176 752 1196 757 1216 754 1262 772 1280 774 1312 772 1356 796 1384 804 1440 826",
+  foot: "M1062 802 1092 813 1120 816 1150 809 1168 823 1202 828 1236 821 1256 832 1296 836 1326 829 1356 836 1396 838 1446 832",
+  skyline:
+    "M1080 718Q1092 700 1140 696Q1230 690 1320 716Q1420 744 1520 726Q1640 700 1760 716L1760 740 1760 826Q1640 812 1560 822Q1500 834 1442 832",
+};
+
+const NEAR_CLIFF: Cliff = {
+  rim: "M1716 742 1756 756 1772 758 1802 750 1850 766 1880 768 1906 758 1964 774 2010 776",
+  foot: "M1684 858 1730 872 1772 876 1812 868 1838 886 1890 892 1930 884 1960 898 2010 902",
+  skyline: "M1714 745Q1730 718 1800 706Q1900 684 2010 682",
+};
+
+const FAR_SLOPES = `M919 630Q922 620 946 617Q1010 608 1080 612Q1120 615 1156 637Q1200 659 1260 657Q1330 655 1420 621Q1520 585 1660 585
+  Q1820 559 2000 551L2000 620Q1860 616 1740 650Q1640 672 1540 654Q1440 654 1360 684Q1260 700 1170 682Q1110 674 1070 654Q1040 644 1010 646Q980 632 950 634Q930 634 919 630`;
+const NEAR_SLOPES = `M1081 716Q1092 699 1140 695Q1230 689 1320 715Q1420 743 1500 790Q1440 800 1380 778Q1330 756 1276 759Q1230 740 1194 744Q1160 724 1122 723Q1096 720 1081 716
+  M1430 733Q1480 733 1520 725Q1640 699 1748 714Q1700 736 1690 762Q1620 790 1560 772Q1500 744 1430 733
+  M1715 742Q1730 717 1800 705Q1900 683 2010 681L2010 756Q1950 756 1910 742Q1860 754 1806 737Q1760 748 1715 742`;
+
+const FOOTPATH =
+  "M978 624Q1030 634 1080 633Q1124 636 1140 654Q1156 670 1200 676Q1250 686 1214 702Q1180 718 1250 730Q1380 748 1460 786Q1510 806 1500 830";
+const FENCE = "M1100 706Q1140 706 1170 721Q1200 734 1230 732L1300 746";
+
+const SHRUBS: Foliage[] = [
+  { x: 1096, y: 620, width: 34, height: 16 },
+  { x: 1120, y: 684, width: 44, height: 20 },
+  { x: 1156, y: 688, width: 34, height: 16 },
+  { x: 1262, y: 690, width: 52, height: 26 },
+  { x: 1306, y: 703, width: 44, height: 22 },
+  { x: 1420, y: 728, width: 64, height: 30 },
+  { x: 1560, y: 802, width: 70, height: 32 },
+  { x: 1640, y: 798, width: 96, height: 44 },
+];
+
+const FOREST_EDGE = "M1400 630 1540 594 1680 584 1820 564 2000 552";
+const GROVE = "M1600 690 1760 690 1860 712 2000 730";
 
 export function drawDistantCapes(canvas: Canvas): void {
   for (const cape of CAPES) drawRidge(canvas, { ...cape, baseY: HORIZON_Y + 3 });
 }
 
-/** The wooded shore beyond the footbridge, which only wide crops show. */
-export function drawMainland(canvas: Canvas): void {
+/** The wood behind the mainland's skyline, which only wide crops show. */
+export function drawDistantForest(canvas: Canvas): void {
   const forest = {
     ground: parseOutline(FOREST_EDGE),
     left: 1410,
@@ -57,7 +69,28 @@ export function drawMainland(canvas: Canvas): void {
     count: canvas.isGlance ? 14 : 46,
   };
   drawFirs(canvas, scatterFirs({ ...forest, minHeight: 38, maxHeight: 76 }), farFir);
-  drawCliff(canvas, MAINLAND);
-  const grove = { ground: parseOutline(GROVE), left: 1640, right: 2000, count: 8 };
-  drawFirs(canvas, scatterFirs({ ...grove, minHeight: 70, maxHeight: 140 }), fir);
+}
+
+function drawFence(canvas: Canvas): void {
+  const rail = parseOutline(FENCE);
+  const ground = flattenLine(rail);
+  const posts = Array.from({ length: 15 }, (_, index) => {
+    const x = 1101 + index * 14;
+    return createRect(x - 0.8, getLineY(ground, x) - 3, 1.6, 11);
+  });
+  canvas.fill([...posts, createStroke(rail, 1.1)], whitewash.lit);
+}
+
+/** The cliffs around the cove, and the downs that join them to the headland. */
+export function drawMainland(canvas: Canvas): void {
+  drawWaterlines(canvas, COVE_CLIFF.foot, [bindOpacity("tideLevel", 0.6, 0.8)]);
+  canvas.fill(parseOutlines(FAR_SLOPES), createVerticalGradient(620, 720, [turf.lit, turf.mid]));
+  drawCliffs(canvas, [COVE_CLIFF]);
+  drawCliffs(canvas, [NEAR_CLIFF]);
+  canvas.fill(parseOutlines(NEAR_SLOPES), createVerticalGradient(700, 800, [turf.lit, turf.mid]));
+  canvas.fill(createStroke(parseOutline(FOOTPATH), 2, 9), sand.lit);
+  drawFoliage(canvas, SHRUBS, shrub);
+  if (!canvas.isGlance) drawFence(canvas);
+  const grove = { ground: parseOutline(GROVE), left: 1780, right: 2000, count: 6 };
+  drawFirs(canvas, scatterFirs({ ...grove, minHeight: 110, maxHeight: 200 }), fir);
 }

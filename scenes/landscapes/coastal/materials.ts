@@ -1,16 +1,18 @@
 import { defineMaterials } from "@/scenes/materials";
 
-export const HORIZON_Y = 672;
+export const HORIZON_Y = 630;
 
 export const MATERIALS = defineMaterials({
   farCape: { color: "#56789c", depth: 0.62 },
   nearCape: { color: "#3f6c78", depth: 0.46 },
-  farRock: { color: "#c09874", depth: 0.13 },
+  farChalk: { color: "#e6d8c4", depth: 0.34 },
   farFir: { color: "#2f6657", depth: 0.26 },
-  rock: { color: "#cba17c", depth: 0.07 },
-  wetRock: { color: "#77696a", depth: 0.05 },
-  wrack: { color: "#5c5c40", depth: 0.06 },
-  turf: { color: "#86b050", depth: 0.07, collectsSnow: true },
+  chalk: { color: "#f8ead0", depth: 0.05 },
+  ochre: { color: "#b98758", depth: 0.05 },
+  wetRock: { color: "#6b6672", depth: 0.05 },
+  wrack: { color: "#46553a", depth: 0.06 },
+  turf: { color: "#7db64e", depth: 0.05, collectsSnow: true },
+  shrub: { color: "#3f8450", depth: 0.05 },
   fir: { color: "#2c664c", depth: 0.08 },
   whitewash: { color: "#fffaf2", depth: 0.04 },
   redPaint: { color: "#d9483b", depth: 0.04 },

@@ -68,7 +68,7 @@ test.each([
   "$light light at latitude $latitude falls on the $litFace faces",
   ({ light, latitude, litFace }) => {
     const palette = getSamplePalette({ light }, latitude);
-    expect(palette[MATERIALS.rock[litFace]]).toBe(palette[MATERIALS.rock.lit]);
+    expect(palette[MATERIALS.chalk[litFace]]).toBe(palette[MATERIALS.chalk.lit]);
   },
 );
 
