@@ -61,12 +61,19 @@ function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): 
     bottom - subject.y + MIN_SKY_ABOVE_SUBJECT[frame.detail],
     header ? getHeightWithHeader(subject, frame, header) : 0,
   );
-  const height = Math.min(preferredHeight, STAGE_WIDTH / aspect);
+  const sidebarFraction = sidebar ? (sidebar.x + sidebar.width) / frame.width : 0;
+  // A wider view would reach the stage's left edge before the subject had cleared the sidebar.
+  const maxWidth = STAGE_WIDTH / (1 + sidebarFraction);
+  const height = Math.min(preferredHeight, maxWidth / aspect);
   const width = height * aspect;
 
-  const sidebarFraction = sidebar ? (sidebar.x + sidebar.width) / frame.width : 0;
   const centeredX = subject.x + subject.width / 2 - (width * (1 + sidebarFraction)) / 2;
-  const x = sidebar ? Math.max(centeredX, subject.x + subject.width - width) : centeredX;
+  const x = sidebar
+    ? Math.max(
+        centeredX - SIDEBAR_CLEARANCE,
+        (STAGE_WIDTH + MIN_VIEW_WIDTH) / 2 + SKY_BAND_MARGIN - width,
+      )
+    : centeredX;
   // A frame that is too wide for the stage loses foreground, not the top of the subject.
   const y = Math.min(bottom - height, subject.y - MIN_SKY_ABOVE_SUBJECT.glance);
   return { x: clamp(x, 0, STAGE_WIDTH - width), y, width, height };

@@ -41,9 +41,9 @@ export function getPositionNumbers({ sun, moon, tide }: Moment, latitude: number
   return {
     tideLevel: tide?.level ?? MID_TIDE_LEVEL,
     sunX: projectAzimuth(sun.azimuthDeg, latitude),
-    sunY: projectElevation(sun.elevationDeg),
+    sunY: projectElevation(sun.elevationDeg, sun.azimuthDeg),
     moonX: projectAzimuth(moon.azimuthDeg, latitude),
-    moonY: projectElevation(moon.elevationDeg),
+    moonY: projectElevation(moon.elevationDeg, moon.azimuthDeg),
     moonIllumination: moon.illumination,
     moonLimbAngleDeg: moon.brightLimbAngleDeg,
     moonNorthAngleDeg: moon.northAngleDeg,

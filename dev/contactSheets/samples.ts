@@ -19,7 +19,7 @@ export const SAMPLE_CONDITION_CODES = CONDITION_CODES.filter(
   (code, index) => CONDITION_KINDS.indexOf(getCondition(code).kind) === index,
 );
 
-/** The five solar phases, then the other side of golden hour and a blend of two phases. */
+/** The five solar phases, then other positions of the sun, and a blend of two phases. */
 const SAMPLE_SUNS = {
   dawn: { elevationDeg: 0.8, azimuthDeg: 100 },
   day: { elevationDeg: 38, azimuthDeg: 130 },
@@ -27,6 +27,9 @@ const SAMPLE_SUNS = {
   dusk: { elevationDeg: -2.5, azimuthDeg: 262 },
   night: { elevationDeg: -30, azimuthDeg: 300 },
   morning: { elevationDeg: 10, azimuthDeg: 110 },
+  sunset: { elevationDeg: 0.5, azimuthDeg: 258 },
+  winterSunset: { elevationDeg: 0.5, azimuthDeg: 236 },
+  winterNoon: { elevationDeg: 22, azimuthDeg: 180 },
   twilight: { elevationDeg: -6, azimuthDeg: 266 },
 };
 

@@ -10,7 +10,7 @@ import { drawHeaderSky } from "./skyGradient";
 
 // Eased at both ends, where a linear ramp would show an edge.
 const FALLOFF = [1, 0.91, 0.7, 0.45, 0.24, 0.1, 0.025, 0];
-const SIDEBAR_FADE_WIDTH = 360;
+const SIDEBAR_FADE_WIDTH = 300;
 const FOOTER_FADE_HEIGHT = 100;
 /** Enough for white under the palest `shadow` color. */
 const FOOTER_OPACITY = 0.62;
