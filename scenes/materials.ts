@@ -13,6 +13,7 @@ export const SHARED_SLOT_NAMES = [
   "waterFar",
   "cloudLit",
   "cloudShade",
+  "cloudHigh",
   "sun",
   "glow",
   "glitter",

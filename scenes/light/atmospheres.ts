@@ -17,14 +17,16 @@ const ATMOSPHERES = {
   clear: { light: "overcast", weight: 0, hazeFactor: 1 },
   heat: { light: "haze", weight: 0.4, hazeFactor: 1.3 },
   frost: { light: "snow", weight: 0.35, hazeFactor: 1.1 },
-  broken: { light: "overcast", weight: 0.42, hazeFactor: 1.1 },
-  haze: { light: "haze", weight: 0.72, hazeFactor: 2.2 },
+  showers: { light: "drizzle", weight: 0.45, hazeFactor: 1.1 },
+  broken: { light: "overcast", weight: 0.72, hazeFactor: 1.1 },
+  haze: { light: "haze", weight: 0.92, hazeFactor: 3 },
   smoke: { light: "smoke", weight: 0.85, hazeFactor: 2.8, isDiffuse: true },
-  overcast: { light: "overcast", weight: 0.8, hazeFactor: 1.2, isDiffuse: true },
-  rain: { light: "rain", weight: 0.86, hazeFactor: 1.6, isDiffuse: true, isDim: true },
-  storm: { light: "storm", weight: 0.9, hazeFactor: 1.6, isDiffuse: true, isDim: true },
-  snow: { light: "snow", weight: 0.84, hazeFactor: 2.4, isDiffuse: true, isDim: true },
-  fog: { light: "fog", weight: 0.85, hazeFactor: 3.6, isDiffuse: true, isDim: true },
+  overcast: { light: "overcast", weight: 0.96, hazeFactor: 1.2, isDiffuse: true },
+  drizzle: { light: "drizzle", weight: 0.94, hazeFactor: 2, isDiffuse: true },
+  rain: { light: "rain", weight: 0.92, hazeFactor: 1.6, isDiffuse: true, isDim: true },
+  storm: { light: "storm", weight: 0.95, hazeFactor: 1.6, isDiffuse: true, isDim: true },
+  snow: { light: "snow", weight: 0.92, hazeFactor: 2.4, isDiffuse: true, isDim: true },
+  fog: { light: "fog", weight: 0.94, hazeFactor: 3.6, isDiffuse: true, isDim: true },
 } satisfies Record<string, Atmosphere>;
 
 export type AtmosphereId = keyof typeof ATMOSPHERES;

@@ -40,7 +40,7 @@ export const KEY_LIGHTS = {
     cloudShade: "#a983ad",
     sun: "#fff3dc",
     glow: "#ffc896",
-    scrim: "#1c1450",
+    scrim: "#1e1c58",
   },
   day: {
     skyTop: "#0f4ba0",
@@ -74,7 +74,7 @@ export const KEY_LIGHTS = {
     cloudShade: "#d9a39c",
     sun: "#fffae4",
     glow: "#ffd06e",
-    scrim: "#1a1c58",
+    scrim: "#10245a",
   },
   dusk: {
     skyTop: "#141a48",

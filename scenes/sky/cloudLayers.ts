@@ -9,9 +9,35 @@ import { createLens } from "../kit/primitives";
 import { createRandom, scatterPositions, type Random } from "../kit/random";
 import { STAGE_WIDTH } from "../landscape";
 import { SLOTS } from "../materials";
-import { createBillows } from "./cloudShapes";
+import { createBillows, createCumulus } from "./cloudShapes";
 
 const OVERCAST_OPACITIES = [bindOpacity("cloudCover", 0.6, 0.95)];
+/** The height of sky that each high cloud occupies. */
+const HIGH_CLOUD_SPACING = 150;
+
+/** Soft clouds in the upper sky of a fair day. Their color is dark enough to lie behind text. */
+export function drawHighClouds(canvas: Canvas, seed: string): void {
+  const { view, skyBand } = canvas;
+  if (canvas.isGlance) return;
+  const random = createRandom(seed);
+  const count = Math.floor((skyBand.y - view.y) / HIGH_CLOUD_SPACING);
+  const firstFraction = random();
+  const opacities = [bindOpacity("cloudCover", 0, 0.4), bindOpacity("skyClarity", 0.7, 0.9)];
+  canvas.addLayer({ opacities }, () => {
+    for (let index = 0; index < count; index++) {
+      // Steps of the golden ratio alternate the clouds between the sides.
+      const x = view.x + view.width * ((firstFraction + index * 0.618) % 1);
+      const y = view.y + HIGH_CLOUD_SPACING * (1 + index * 0.8);
+      const width = lerp(640, 380, index / count) * Math.max(1, view.width / 600) ** 0.35;
+      const height = width * 0.17;
+      const stops = createFadeStops(SLOTS.cloudHigh, [0.9, 0.55, 0]);
+      canvas.fill(
+        createCumulus({ x, y }, width, height, random),
+        createVerticalGradient(y - height, y, stops),
+      );
+    }
+  });
+}
 
 export function drawHorizonStreaks(canvas: Canvas, horizonY: number): void {
   const random = createRandom("streaks");

@@ -10,10 +10,17 @@ import { createCumulus } from "./cloudShapes";
 import { getHorizonY } from "./skyGradient";
 
 /** `across` and `altitude` are fractions of the sky that is free of text. */
-const CUMULUS_CLOUDS = [
-  { across: 0.08, altitude: 0.24, width: 170, minCover: 0.1 },
-  { across: 0.88, altitude: 0.63, width: 270, minCover: 0.25 },
-  { across: 0.4, altitude: 0.56, width: 210, minCover: 0.4 },
+interface Cumulus {
+  across: number;
+  altitude: number;
+  width: number;
+  minCover: number;
+}
+
+const CUMULUS_CLOUDS: Cumulus[] = [
+  { across: 0.2, altitude: 0.27, width: 150, minCover: 0.1 },
+  { across: 0.78, altitude: 0.43, width: 220, minCover: 0.25 },
+  { across: 0.3, altitude: 0.62, width: 260, minCover: 0.4 },
   { across: 0.66, altitude: 0.16, width: 300, minCover: 0.5 },
   { across: 0.02, altitude: 0.42, width: 320, minCover: 0.6 },
 ];
@@ -35,9 +42,9 @@ function getCloudBand(canvas: Canvas) {
   };
 }
 
-function drawCumulus(canvas: Canvas, cloud: (typeof CUMULUS_CLOUDS)[number]): void {
+function drawCumulus(canvas: Canvas, cloud: Cumulus, seed: string): void {
   const band = getCloudBand(canvas);
-  const random = createRandom(cloud.width);
+  const random = createRandom(seed + cloud.width);
   const y = lerp(band.bottom, band.top, cloud.altitude);
   const width = cloud.width * Math.max(1, canvas.view.width / 600) ** 0.35;
   const height = Math.min(width * 0.25, (y - band.top) * 0.85);
@@ -80,10 +87,16 @@ function drawCumulus(canvas: Canvas, cloud: (typeof CUMULUS_CLOUDS)[number]): vo
   });
 }
 
-export function drawClouds(canvas: Canvas): void {
+/** `seed` gives each landscape its own shapes and positions. */
+export function drawClouds(canvas: Canvas, seed: string): void {
   const { top, bottom } = getCloudBand(canvas);
   drawHorizonStreaks(canvas, bottom);
   drawOvercast(canvas, top, bottom);
   const clouds = canvas.isGlance ? CUMULUS_CLOUDS.slice(0, 4) : CUMULUS_CLOUDS;
-  for (const cloud of clouds) drawCumulus(canvas, cloud);
+  const random = createRandom(seed);
+  const isMirrored = random() < 0.5;
+  for (const cloud of clouds) {
+    const across = (isMirrored ? 1 - cloud.across : cloud.across) + random(-0.07, 0.07);
+    drawCumulus(canvas, { ...cloud, across, altitude: cloud.altitude + random(-0.1, 0.06) }, seed);
+  }
 }

@@ -65,31 +65,31 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
 
 export function drawRain(canvas: Canvas): void {
   drawParticleField(canvas, {
-    particles: "M0-16 1 0 0 0 M0-22 1 0 0 0 M0-28 1 0 0 0",
+    particles: "M0-12 1 0-1 0 M0-18 1 0-1 0 M0-24 1 0 0 0",
     countPerTile: 76,
     speed: RAIN_SPEED,
-    opacity: 0.6,
+    opacity: 0.52,
     intensity: bindOpacity("rainIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
-    particles: "M0-44 1 0 0 0 M0-62 1.5 0 0 0",
+    particles: "M0-48 1 0-1 0 M0-72 1 0-1 0",
     countPerTile: 44,
     speed: RAIN_SPEED,
-    opacity: 0.55,
+    opacity: 0.44,
     intensity: bindOpacity("rainIntensity", 0.5, 0.9),
   });
 }
 
 export function drawSnow(canvas: Canvas): void {
   drawParticleField(canvas, {
-    particles: "M-1 0 0-1 1 0 0 1 M-1-1 1-2 2 0 0 1 M-2 0-1-2 1-1 0 1",
+    particles: "M-2 0 0-2 2 0 0 2 M-1-1 1-2 2 0 0 1 M-2 0-1-2 1-1 0 1",
     countPerTile: 56,
     speed: SNOW_SPEED,
     opacity: 0.95,
     intensity: bindOpacity("snowIntensity", 0, 0.4),
   });
   drawParticleField(canvas, {
-    particles: "M0-2Q2-2 2 0 2 2 0 2-2 2-2 0-2-2 0-2",
+    particles: "M0-2Q2-2 2 0 2 2 0 2-2 2-2 0-2-2 0-2 M0-3Q3-3 3 0 3 3 0 3-3 3-3 0-3-3 0-3",
     countPerTile: 25,
     speed: SNOW_SPEED,
     opacity: 0.95,
