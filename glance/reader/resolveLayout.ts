@@ -16,6 +16,8 @@ export interface GlanceRequest extends Selection {
   isDimmed?: boolean;
   /** `TimelineEntry.isExpired`. */
   isExpired?: boolean;
+  /** `TimelineEntry.isSceneHidden`. */
+  isSceneHidden?: boolean;
 }
 
 export function buildScope(document: GlanceContent | null, request: GlanceRequest): Scope {
@@ -30,6 +32,7 @@ export function buildScope(document: GlanceContent | null, request: GlanceReques
     scope.tide = place.tide;
     scope.minute = toMinute(place, instant);
     if (request.sceneId !== null) scope.values.sceneId = request.sceneId;
+    if (request.isSceneHidden) delete scope.values.sceneId;
   }
   if (place && crownTime !== undefined) {
     scope.values.crownTime = formatDayAndTime(crownTime, now, place.formatOptions);

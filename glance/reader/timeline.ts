@@ -3,8 +3,17 @@ import type { GlanceContent, GlancePlace } from "../document";
 import { selectPlace, selectState } from "./selection";
 import { getLastMinute, toInstant } from "./values";
 
-export const WATCH_MAX_ENTRY_COUNT = 12;
-export const PHONE_MAX_ENTRY_COUNT = 24;
+export interface TimelineLimits {
+  maxEntryCount: number;
+  /** WidgetKit archives every shape of every entry, so only this many entries have a landscape. */
+  maxSceneEntryCount: number;
+}
+
+export const TIMELINE_LIMITS = {
+  complication: { maxEntryCount: 48, maxSceneEntryCount: 48 },
+  smartStack: { maxEntryCount: 48, maxSceneEntryCount: 12 },
+  phoneWidget: { maxEntryCount: 36, maxSceneEntryCount: 20 },
+} satisfies Record<string, TimelineLimits>;
 
 /** How far one detent of the Digital Crown moves the tide's time. */
 export const CROWN_STEP_MS = 15 * MINUTE_MS;
@@ -16,11 +25,12 @@ export interface TimelineEntry {
   instant: number;
   /** WidgetKit displays the last entry until it reloads, so that entry must hold no data. */
   isExpired: boolean;
+  isSceneHidden: boolean;
 }
 
 export interface Timeline {
   entries: TimelineEntry[];
-  /** Halfway through the entries, so that a late reload still precedes the expired entry. */
+  /** Halfway through the entries that may have a landscape, because WidgetKit can reload late. */
   reloadTime: number;
 }
 
@@ -43,20 +53,23 @@ export function planTimeline(
   document: GlanceContent | null,
   placeId: string | null,
   now: number,
-  maxEntryCount: number,
+  { maxEntryCount, maxSceneEntryCount }: TimelineLimits,
 ): Timeline {
   const place = selectPlace(document, placeId);
   if (!place || selectState(document, place, now) !== "ready") {
-    return { entries: [{ instant: now, isExpired: false }], reloadTime: now + HOUR_MS };
+    const entry = { instant: now, isExpired: false, isSceneHidden: false };
+    return { entries: [entry], reloadTime: now + HOUR_MS };
   }
   const laterTimes = listChangeTimes(place).filter((time) => time > now);
   const instants = [now, ...laterTimes].slice(0, maxEntryCount);
+  const reloadIndex = Math.floor(Math.min(instants.length, maxSceneEntryCount) / 2);
   return {
     entries: instants.map((instant, index) => ({
       instant,
       isExpired: index === instants.length - 1,
+      isSceneHidden: index >= maxSceneEntryCount,
     })),
-    reloadTime: instants[Math.floor(instants.length / 2)] ?? now,
+    reloadTime: instants[reloadIndex] ?? now,
   };
 }
 

@@ -7,9 +7,8 @@ import {
   CROWN_STEP_MS,
   getCrownRange,
   getRelevanceRanges,
-  PHONE_MAX_ENTRY_COUNT,
   planTimeline,
-  WATCH_MAX_ENTRY_COUNT,
+  TIMELINE_LIMITS,
 } from "@/glance/reader/timeline";
 import { getLastMinute, toInstant } from "@/glance/reader/values";
 import { buildTestDocument, type GlanceFixture } from "@/test/support/glance";
@@ -71,7 +70,7 @@ function buildRequest(place: GlancePlace, now: number, index: number): GlanceReq
     { placeId: "deleted" },
     { crownTime: now + (index % 100) * CROWN_STEP_MS },
     { lastSyncTime: now - (index % 200) * HOUR_MS },
-    { isDimmed: true },
+    { isDimmed: true, isSceneHidden: index % 2 === 0 },
     { isExpired: index % 5 === 0 },
   ];
   return { placeId: null, sceneId: null, now, ...variants[index % variants.length] };
@@ -90,12 +89,15 @@ function buildCase(document: GlanceDocument | null, request: GlanceRequest, layo
   const layouts = Object.entries(LAYOUTS)
     .filter(([id]) => layoutIds.includes(id))
     .map(([id, layout]) => [id, resolveLayout(layout, document, request)]);
+  const timelines = Object.entries(TIMELINE_LIMITS).map(([name, limits]) => [
+    name,
+    planTimeline(document, placeId, now, limits),
+  ]);
   return {
     request,
     values: buildScope(document, request).values,
     layouts: Object.fromEntries(layouts),
-    watchTimeline: planTimeline(document, placeId, now, WATCH_MAX_ENTRY_COUNT),
-    phoneTimeline: planTimeline(document, placeId, now, PHONE_MAX_ENTRY_COUNT),
+    timelines: Object.fromEntries(timelines),
     relevanceRanges: place && getRelevanceRanges(place, now),
     crownRange: place && getCrownRange(place, now),
   };

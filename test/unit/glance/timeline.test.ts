@@ -4,13 +4,12 @@ import { SNAPSHOT_MAX_AGE_MS } from "@/almanac/weather/weatherState";
 import {
   getCrownRange,
   getRelevanceRanges,
-  PHONE_MAX_ENTRY_COUNT,
   planTimeline,
-  WATCH_MAX_ENTRY_COUNT,
+  TIMELINE_LIMITS,
 } from "@/glance/reader/timeline";
 import { buildTestDocument, generateTideReport, resolveSurface } from "@/test/support/glance";
 import { DENVER, NEWPORT } from "@/test/support/seedPlaces";
-import { DAY_MS, MINUTE_MS } from "@/utils/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
 
 const NOW = Date.parse("2027-01-07T05:20-08:00");
 const tides = await generateTideReport(NEWPORT.tideStation, NOW);
@@ -19,8 +18,8 @@ const [newport, denver] = document.places;
 const { sunrise, sunset } = getSunTimes(NEWPORT, "2027-01-07");
 const nextExtremeTime = tides.extremes.find(({ time }) => time > NOW).time;
 
-function listInstants(now: number, maxEntryCount: number) {
-  return planTimeline(document, null, now, maxEntryCount).entries.map(({ instant }) => instant);
+function listInstants(now: number, limits = TIMELINE_LIMITS.complication) {
+  return planTimeline(document, null, now, limits).entries.map(({ instant }) => instant);
 }
 
 test.each([
@@ -30,36 +29,75 @@ test.each([
   ["the snapshot's expiry", NOW + SNAPSHOT_MAX_AGE_MS],
 ])("a timeline has an entry at %s", (_, time) => {
   const expectedInstant = Math.ceil(time / MINUTE_MS) * MINUTE_MS;
-  expect(listInstants(NOW, PHONE_MAX_ENTRY_COUNT)).toContain(expectedInstant);
+  expect(listInstants(NOW)).toContain(expectedInstant);
 });
 
 test("a timeline starts now and keeps to its entry limit", () => {
-  const instants = listInstants(NOW, WATCH_MAX_ENTRY_COUNT);
+  const instants = listInstants(NOW);
   expect(instants[0]).toBe(NOW);
-  expect(instants).toHaveLength(WATCH_MAX_ENTRY_COUNT);
+  expect(instants).toHaveLength(TIMELINE_LIMITS.complication.maxEntryCount);
+});
+
+test.each([
+  ["complication", 24],
+  ["smartStack", 24],
+  ["phoneWidget", 18],
+])("a %s timeline has data for %d hours without a reload", (name, minHours) => {
+  for (let now = NOW; now < NOW + 3 * DAY_MS; now += HOUR_MS) {
+    const durationMs = listInstants(now, TIMELINE_LIMITS[name]).at(-1) - now;
+    expect(durationMs).toBeGreaterThanOrEqual(minHours * HOUR_MS);
+  }
+});
+
+test("an entry past the scene limit keeps its text but has no landscape", () => {
+  const limits = TIMELINE_LIMITS.smartStack;
+  const entry = planTimeline(document, null, NOW, limits).entries[limits.maxSceneEntryCount];
+  const surface = resolveSurface("smartStack", document, entry.instant, entry);
+  expect(surface.drawing).toBeUndefined();
+  expect(surface.texts).toEqual(resolveSurface("smartStack", document, entry.instant).texts);
+});
+
+// Archives have failed at 4 MB, and a shape takes up to 1 KB.
+test("the largest widget's timeline has fewer than 4,000 shapes", () => {
+  const maxSceneShapeCount = 100;
+  const { entries } = planTimeline(document, null, NOW, TIMELINE_LIMITS.phoneWidget);
+  let shapeCount = 0;
+  for (const entry of entries) {
+    const { texts, symbols, drawing } = resolveSurface(
+      "widget.large",
+      document,
+      entry.instant,
+      entry,
+    );
+    shapeCount += texts.length + symbols.length + (drawing ? maxSceneShapeCount : 0);
+  }
+  expect(shapeCount).toBeLessThan(4000);
 });
 
 test("the last entry, which stays on display, holds no weather", () => {
-  const { instant, isExpired } = planTimeline(document, null, NOW, 12).entries.at(-1);
+  const { entries } = planTimeline(document, null, NOW, TIMELINE_LIMITS.complication);
+  const { instant, isExpired } = entries.at(-1);
   expect(resolveSurface("conditions.inline", document, instant, { isExpired }).texts).toEqual([
     "Out of date",
   ]);
 });
 
 test("a timeline ends where the document does", () => {
-  expect(listInstants(newport.endTime - MINUTE_MS, 12).at(-1)).toBe(newport.endTime);
+  expect(listInstants(newport.endTime - MINUTE_MS).at(-1)).toBe(newport.endTime);
 });
 
 test("a watch timeline reloads at most 10 times a day", () => {
   let reloadCount = 0;
   for (let now = NOW; now < NOW + DAY_MS; reloadCount++) {
-    now = planTimeline(document, null, now, WATCH_MAX_ENTRY_COUNT).reloadTime;
+    now = planTimeline(document, null, now, TIMELINE_LIMITS.smartStack).reloadTime;
   }
   expect(reloadCount).toBeLessThanOrEqual(10);
 });
 
 test("without a document the timeline has one entry", () => {
-  expect(planTimeline(null, null, NOW, 12).entries).toEqual([{ instant: NOW, isExpired: false }]);
+  expect(planTimeline(null, null, NOW, TIMELINE_LIMITS.complication).entries).toEqual([
+    { instant: NOW, isExpired: false, isSceneHidden: false },
+  ]);
 });
 
 test.each([
