@@ -1,21 +1,12 @@
 // The child process of `startBackend`. Any IPC message requests a reset; each reply is the URLs.
-import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
-import sirv from "sirv";
 import { startDevServer } from "@/dev/launcher/devServer";
 import { LOOPBACK_HOST } from "@/dev/launcher/settings";
 import { startProviders } from "@/dev/providers/providers";
 import { loadPlaceIndex } from "@/server/places/placeIndex";
+import { startFileServer } from "./fileServer";
 
 // Warnings are the provider failures that tests cause.
 const ERROR_LOGGER = { log() {}, warn() {}, error: console.error };
-
-async function startFileServer(directory: string): Promise<string> {
-  const fileServer = createServer(sirv(directory, { single: true })).listen(0, LOOPBACK_HOST);
-  await once(fileServer, "listening");
-  return `http://${LOOPBACK_HOST}:${(fileServer.address() as AddressInfo).port}`;
-}
 
 async function main(exportDirectory: string) {
   process.on("disconnect", () => process.exit());
