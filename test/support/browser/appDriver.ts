@@ -35,6 +35,16 @@ export function createAppDriver(page: Page, backend: Backend) {
       await page.clock.fastForward(durationMs);
     },
 
+    /** Sends the app to the background and back, without a restart. */
+    async returnToForeground() {
+      await page.evaluate(() => {
+        for (const value of ["hidden", "visible"]) {
+          Object.defineProperty(document, "visibilityState", { value, configurable: true });
+          document.dispatchEvent(new Event("visibilitychange"));
+        }
+      });
+    },
+
     /** Airplane mode. The app's own files still load, as they do from a phone's storage. */
     async goOffline() {
       await context.route(`${APP_ORIGIN}/**`, async (route) => {
