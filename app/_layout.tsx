@@ -7,6 +7,7 @@ import { ErrorScreen } from "@/components/ErrorScreen";
 import { StorageNotice } from "@/components/StorageNotice";
 import { COLORS, FONT_FAMILY } from "@/components/theme";
 import { usePreloadLazyScreens } from "@/components/useLazyScreens";
+import { useFinishLoadAfterPaint } from "@/contexts/useFinishLoadAfterPaint";
 import { useStorageStatus } from "@/contexts/useStorageStatus";
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -17,6 +18,7 @@ export default function RootLayout() {
   // Native builds embed the font, so the first render does not wait for this.
   useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
   usePreloadLazyScreens();
+  useFinishLoadAfterPaint();
   const { loadStatus, retryLoad } = useStorageStatus();
 
   return (
@@ -26,7 +28,7 @@ export default function RootLayout() {
       {loadStatus === "failed" && (
         <ErrorScreen title="Couldn’t open your saved data" onRetry={retryLoad} />
       )}
-      {loadStatus === "loaded" && (
+      {(loadStatus === "partial" || loadStatus === "loaded") && (
         <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen

@@ -49,6 +49,7 @@ export function startRuntime(services: Services): Runtime {
 
   services.backgroundScheduler.scheduleTask(async () => {
     await initialLoad;
+    persistence.finishLoad();
     if (store.getState().loadStatus !== "loaded") return;
     await locationTracker.syncPermission();
     await refreshScheduler.refreshDuePlaces();

@@ -1,12 +1,19 @@
 import type { Services } from "../services";
 import { readState, type UnreadableRecord } from "./readState";
-import { BACKUP_KEY_PREFIX, encodeRecord, isCacheKey, listRecords } from "./records";
-import type { AppStore } from "./state";
+import {
+  BACKUP_KEY_PREFIX,
+  encodeRecord,
+  isCacheKey,
+  listRecords,
+  listReportRecords,
+} from "./records";
+import type { AppStore, Reports } from "./state";
 
 /** Loads the store from storage, then mirrors each change to it, one write at a time. */
 export class Persistence {
   private persistedRecords = new Map<string, unknown>();
   private unreadableRecords = new Map<string, UnreadableRecord>();
+  private decodeOtherReports: (() => Reports) | null = null;
   private writeQueue = Promise.resolve();
 
   constructor(
@@ -16,19 +23,36 @@ export class Persistence {
     store.subscribe(() => void this.saveChanges());
   }
 
-  /** Never rejects: a storage failure sets `loadStatus` to "failed", which disables writes. */
+  /**
+   * Loads what the first screen shows; `finishLoad` must follow. Never rejects: a storage failure
+   * sets `loadStatus` to "failed", which disables writes.
+   */
   async loadState(): Promise<void> {
     const result = await readState(this.services).catch(() => null);
-    if (this.store.getState().loadStatus === "loaded") return;
+    if (["partial", "loaded"].includes(this.store.getState().loadStatus)) return;
     if (!result) {
       this.store.setState({ loadStatus: "failed" });
       return;
     }
     this.persistedRecords = listRecords(result.state);
     this.unreadableRecords = result.unreadableRecords;
+    this.decodeOtherReports = result.decodeOtherReports;
     const [unreadableRecord] = result.unreadableRecords.values();
     const readError = unreadableRecord?.error ?? null;
-    this.store.setState({ ...result.state, loadStatus: "loaded", readError });
+    this.store.setState({ ...result.state, loadStatus: "partial", readError });
+  }
+
+  /** Adds the other places' reports, which are too slow to validate before the first paint. */
+  finishLoad(): void {
+    if (!this.decodeOtherReports) return;
+    const reports = this.decodeOtherReports();
+    this.decodeOtherReports = null;
+    for (const [key, report] of listReportRecords(reports)) this.persistedRecords.set(key, report);
+    this.store.setState(({ weatherByLocation, tidesByStation }) => ({
+      weatherByLocation: { ...weatherByLocation, ...reports.weatherByLocation },
+      tidesByStation: { ...tidesByStation, ...reports.tidesByStation },
+      loadStatus: "loaded",
+    }));
   }
 
   /** Writes every record that differs from storage, including those whose last write failed. */

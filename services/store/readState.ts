@@ -7,7 +7,8 @@ import { weatherReportSchema } from "@/almanac/weather/report";
 import { widgetConfigSchema } from "@/almanac/widgetConfig";
 import type { Services } from "../services";
 import { decodeRecord, isCacheKey, KEY_PREFIXES, PREFERENCES_KEY } from "./records";
-import type { ReadError, StoredState } from "./state";
+import { getLocationKey, selectActivePlace } from "./selectors";
+import type { ReadError, Reports, StoredState } from "./state";
 
 export interface UnreadableRecord {
   text: string;
@@ -15,7 +16,9 @@ export interface UnreadableRecord {
 }
 
 interface ReadResult {
+  /** Holds the active place's reports only. */
   state: StoredState;
+  decodeOtherReports(): Reports;
   /** User data only, by key. An unreadable cache entry is fetched again. */
   unreadableRecords: Map<string, UnreadableRecord>;
 }
@@ -26,7 +29,7 @@ function compareCreationTimes(first: { createdAt: string }, second: { createdAt:
   return Date.parse(first.createdAt) - Date.parse(second.createdAt);
 }
 
-/** Reads and validates every record. Rejects only when the storage itself fails. */
+/** Reads every record, and validates those of the first screen. Rejects only if storage fails. */
 export async function readState({ storage, device }: Services): Promise<ReadResult> {
   const allKeys = await storage.getAllKeys();
   const entries = await storage.multiGet(
@@ -34,12 +37,17 @@ export async function readState({ storage, device }: Services): Promise<ReadResu
   );
   const unreadableRecords = new Map<string, UnreadableRecord>();
 
-  function decodeRecords<Data>(prefix: string, schema: v.GenericSchema<unknown, Data>) {
+  function decodeRecords<Data>(
+    prefix: string,
+    schema: v.GenericSchema<unknown, Data>,
+    isIncluded: (id: string) => boolean = () => true,
+  ) {
     const dataById: Record<string, Data> = {};
     for (const [key, text] of entries) {
-      if (!key.startsWith(prefix) || text === null) continue;
+      const id = key.slice(prefix.length);
+      if (!key.startsWith(prefix) || text === null || !isIncluded(id)) continue;
       const { data, error } = decodeRecord(text, schema);
-      if (error === null) dataById[key.slice(prefix.length)] = data;
+      if (error === null) dataById[id] = data;
       else if (!isCacheKey(key)) unreadableRecords.set(key, { text, error });
     }
     return dataById;
@@ -49,7 +57,7 @@ export async function readState({ storage, device }: Services): Promise<ReadResu
   const widgetConfigs = Object.values(decodeRecords(KEY_PREFIXES.widgetConfig, widgetConfigSchema));
   const wallpapers = Object.values(decodeRecords(KEY_PREFIXES.wallpaper, wallpaperSchema));
   const [preferences] = Object.values(decodeRecords(PREFERENCES_KEY, preferencesSchema));
-  const state: StoredState = {
+  const userData = {
     preferences: preferences ?? {
       ...createDefaultPreferences(device.getRegionDefaults()),
       // A place can be saved only after the disclaimer was accepted.
@@ -58,8 +66,17 @@ export async function readState({ storage, device }: Services): Promise<ReadResu
     places: places.sort((first, second) => first.sortIndex - second.sortIndex),
     widgetConfigs: widgetConfigs.sort(compareCreationTimes),
     wallpapers: wallpapers.sort(compareCreationTimes),
-    weatherByLocation: decodeRecords(KEY_PREFIXES.weather, weatherReportSchema),
-    tidesByStation: decodeRecords(KEY_PREFIXES.tides, tideReportSchema),
   };
-  return { state, unreadableRecords };
+
+  const decodeReports = (isIncluded: (id: string) => boolean): Reports => ({
+    weatherByLocation: decodeRecords(KEY_PREFIXES.weather, weatherReportSchema, isIncluded),
+    tidesByStation: decodeRecords(KEY_PREFIXES.tides, tideReportSchema, isIncluded),
+  });
+  const activePlace = selectActivePlace(userData);
+  const activeIds = activePlace ? [getLocationKey(activePlace), activePlace.tideStation?.id] : [];
+  return {
+    state: { ...userData, ...decodeReports((id) => activeIds.includes(id)) },
+    decodeOtherReports: () => decodeReports((id) => !activeIds.includes(id)),
+    unreadableRecords,
+  };
 }

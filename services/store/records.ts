@@ -1,6 +1,6 @@
 // The storage format. Each record has its own key, so one corrupt record cannot affect another.
 import * as v from "valibot";
-import type { ReadError, StoredState } from "./state";
+import type { ReadError, Reports, StoredState } from "./state";
 
 export const STORAGE_FORMAT_VERSION = 1;
 
@@ -45,6 +45,17 @@ export function decodeRecord<Data>(
   return result.success ? { data: result.output, error: null } : { data: null, error: "corrupt" };
 }
 
+export function listReportRecords(reports: Reports): Map<string, unknown> {
+  const records = new Map<string, unknown>();
+  for (const [locationKey, report] of Object.entries(reports.weatherByLocation)) {
+    records.set(KEY_PREFIXES.weather + locationKey, report);
+  }
+  for (const [stationId, report] of Object.entries(reports.tidesByStation)) {
+    records.set(KEY_PREFIXES.tides + stationId, report);
+  }
+  return records;
+}
+
 /** Maps each storage key to its data, with user data before cache entries. */
 export function listRecords(state: StoredState): Map<string, unknown> {
   const records = new Map<string, unknown>();
@@ -56,11 +67,5 @@ export function listRecords(state: StoredState): Map<string, unknown> {
   for (const wallpaper of state.wallpapers) {
     records.set(KEY_PREFIXES.wallpaper + wallpaper.id, wallpaper);
   }
-  for (const [locationKey, report] of Object.entries(state.weatherByLocation)) {
-    records.set(KEY_PREFIXES.weather + locationKey, report);
-  }
-  for (const [stationId, report] of Object.entries(state.tidesByStation)) {
-    records.set(KEY_PREFIXES.tides + stationId, report);
-  }
-  return records;
+  return new Map([...records, ...listReportRecords(state)]);
 }

@@ -9,7 +9,10 @@ export function getLocationKey(coordinates: Coordinates): string {
 }
 
 /** Returns the place on display, or null when there are no places. */
-export function selectActivePlace({ places, preferences }: StoredState): Place | null {
+export function selectActivePlace({
+  places,
+  preferences,
+}: Pick<StoredState, "places" | "preferences">): Place | null {
   return places.find(({ id }) => id === preferences.activePlaceId) ?? places[0] ?? null;
 }
 

@@ -21,10 +21,13 @@ export interface StoredState {
   tidesByStation: Record<string, TideReport>;
 }
 
+export type Reports = Pick<StoredState, "weatherByLocation" | "tidesByStation">;
+
 export type ReadError = "corrupt" | "newerVersion";
 
 export interface AppState extends StoredState {
-  loadStatus: "loading" | "loaded" | "failed";
+  /** While "partial", only the active place has reports, and nothing is written or fetched. */
+  loadStatus: "loading" | "partial" | "loaded" | "failed";
   /** Why a stored record other than a cache entry was skipped. */
   readError: ReadError | null;
   /** True while a change to user data exists only in memory. */

@@ -74,6 +74,8 @@ export async function flushPromises() {
 export async function startLoadedRuntime(services) {
   const runtime = startRuntime(services);
   await flushPromises();
+  runtime.persistence.finishLoad();
+  await flushPromises();
   return runtime;
 }
 
