@@ -16,6 +16,15 @@ export interface LayerOptions extends Omit<Layer, "shapes" | "bounds"> {
   pivot?: Point;
 }
 
+interface Projection {
+  cullingBox: Box;
+  pivot: Point;
+  scale: number;
+  isGlance: boolean;
+}
+
+type Geometry = Pick<Layer, "shapes" | "bounds">;
+
 // In points. A watch has two pixels per point.
 const MIN_OUTLINE_SIZE = 0.5;
 const GLANCE_TOLERANCE = 0.25;
@@ -81,7 +90,42 @@ function getBounds(boxes: Box[]): Rect {
   return { x, y, width, height };
 }
 
-/** Returns null when no part of the layer can be visible. */
+/** Returns the visible part of `outline` in frame points, or null when it has none. */
+function projectOutline(outline: Outline, { cullingBox, pivot, scale, isGlance }: Projection) {
+  const projected = cullOutline(outline, cullingBox).map(({ x, y, isControl }) => ({
+    x: (x - pivot.x) * scale,
+    y: (y - pivot.y) * scale,
+    isControl,
+  }));
+  // Simplifying a triangle or a quadrilateral would delete thin posts and rails.
+  const isSimplified = isGlance && projected.length > 5;
+  const points = isSimplified ? simplify(projected, GLANCE_TOLERANCE, true) : projected;
+  if (points.length < 3) return null;
+  const box = getBox(points);
+  const size = Math.max(box.right - box.left, box.bottom - box.top);
+  return size < MIN_OUTLINE_SIZE ? null : { points, box };
+}
+
+function buildGeometry(fills: Fill[], projection: Projection): Geometry {
+  const shapes: Shape[] = [];
+  const boxes: Box[] = [];
+  for (const { outlines, paint } of fills) {
+    let path = "";
+    for (const outline of outlines) {
+      const projected = projectOutline(outline, projection);
+      if (!projected) continue;
+      boxes.push(projected.box);
+      path += formatOutline(projected.points);
+    }
+    if (path) shapes.push({ path, paint: projectPaint(paint, projection.pivot, projection.scale) });
+  }
+  return { shapes, bounds: getBounds(boxes) };
+}
+
+/**
+ * Returns null when no part of the layer can be visible. `shapes` and `bounds` are built when first
+ * read, because about half of a drawing is hidden at any moment: rain, snow, stars, lamps.
+ */
 export function buildLayer(
   fills: Fill[],
   options: LayerOptions,
@@ -90,40 +134,24 @@ export function buildLayer(
 ): Layer | null {
   if (fills.length === 0 || (isGlance && options.isTransient)) return null;
   const { pivot = view, motions, fall, ...bindings } = options;
-  const cullingBox = getCullingBox(options, view);
-  const shapes: Shape[] = [];
-  const boxes: Box[] = [];
+  const projection = { cullingBox: getCullingBox(options, view), pivot, scale, isGlance };
+  const isVisible = (outline: Outline) => projectOutline(outline, projection) !== null;
+  if (!fills.some(({ outlines }) => outlines.some(isVisible))) return null;
 
-  for (const { outlines, paint } of fills) {
-    let path = "";
-    for (const outline of outlines) {
-      const visible = cullOutline(outline, cullingBox);
-      if (visible.length === 0) continue;
-      const projected = visible.map(({ x, y, isControl }) => ({
-        x: (x - pivot.x) * scale,
-        y: (y - pivot.y) * scale,
-        isControl,
-      }));
-      // Simplifying a triangle or a quadrilateral would delete thin posts and rails.
-      const isSimplified = isGlance && projected.length > 5;
-      const points = isSimplified ? simplify(projected, GLANCE_TOLERANCE, true) : projected;
-      if (points.length < 3) continue;
-      const box = getBox(points);
-      if (Math.max(box.right - box.left, box.bottom - box.top) < MIN_OUTLINE_SIZE) continue;
-      boxes.push(box);
-      path += formatOutline(points);
-    }
-    if (path) shapes.push({ path, paint: projectPaint(paint, pivot, scale) });
-  }
-  if (shapes.length === 0) return null;
-
+  let geometry: Geometry | undefined;
+  // Emptying `fills` releases its points, which take far more memory than the path strings.
+  const getGeometry = () => (geometry ??= buildGeometry(fills.splice(0), projection));
   return {
     ...bindings,
     x: projectOffset(options.x, pivot.x - view.x, scale),
     y: projectOffset(options.y, pivot.y - view.y, scale),
     motions: isGlance ? undefined : motions?.map((motion) => projectMotion(motion, scale)),
     fall: fall && !isGlance ? { ...fall, distance: fall.distance * scale } : undefined,
-    shapes,
-    bounds: getBounds(boxes),
+    get shapes() {
+      return getGeometry().shapes;
+    },
+    get bounds() {
+      return getGeometry().bounds;
+    },
   };
 }

@@ -36,7 +36,10 @@ export function getLayerState(layer: Layer, numbers: Partial<SceneNumbers>): Lay
       (product, binding) => product * clamp(evaluateBinding(binding, numbers), 0, 1),
       1,
     ),
-    shapes: selectShapes(layer, numbers),
+    // A getter, so that a hidden layer's shapes are never built.
+    get shapes() {
+      return selectShapes(layer, numbers);
+    },
   };
 }
 
