@@ -78,6 +78,15 @@ export const TROMSO: Place = {
   timezone: "Europe/Oslo",
 };
 
+function buildForeignPlace(name: string, lat: number, lon: number, timezone: string): Place {
+  return { ...TOKYO, id: name.toLowerCase(), name, region: "", lat, lon, timezone };
+}
+
+export const APIA = buildForeignPlace("Apia", -13.83, -171.76, "Pacific/Apia");
+export const REYKJAVIK = buildForeignPlace("Reykjavík", 64.15, -21.94, "Atlantic/Reykjavik");
+export const UTRECHT = buildForeignPlace("Utrecht", 52.09, 5.12, "Europe/Amsterdam");
+export const WELLINGTON = buildForeignPlace("Wellington", -41.29, 174.78, "Pacific/Auckland");
+
 /** Builds "Place 1" to "Place N", 2 km apart along the coast at Newport's station. */
 export function buildSeedPlaces(count: number): Place[] {
   return Array.from({ length: count }, (_, index) => ({

@@ -8,8 +8,10 @@ import {
 } from "@/dev/contactSheets/samples";
 import { getSceneNumbers, getWeatherNumbers } from "@/scenes/numbers";
 import { getWeatherLook } from "@/scenes/weatherLooks";
+import { toRadians } from "@/utils/math";
 
 const NEWPORT = { lat: 44.64, lon: -124.05, timezone: "America/Los_Angeles" };
+const BOSTON = { lat: 42.36, lon: -71.06, timezone: "America/New_York" };
 const SYDNEY = { lat: -33.87, lon: 151.21, timezone: "Australia/Sydney" };
 
 function getNumbersWithoutReports(observer, time) {
@@ -45,6 +47,14 @@ describe("the sun", () => {
   test("is below the horizon at midnight", () => {
     expect(getNumbersWithoutReports(NEWPORT, "2027-03-20T00:00-07:00").sunY).toBeLessThan(-0.5);
   });
+});
+
+test.each([
+  ["right in Boston", BOSTON, "2027-01-15T19:00-05:00", 1],
+  ["left in Sydney", SYDNEY, "2027-01-15T20:30+11:00", -1],
+])("the evening moon is lit on the %s", (_, observer, time, expectedSign) => {
+  const { moonLimbAngleDeg } = getNumbersWithoutReports(observer, time);
+  expect(Math.sign(Math.sin(toRadians(moonLimbAngleDeg)))).toBe(expectedSign);
 });
 
 test("life appears only at dawn, by day and in the golden hour", () => {
