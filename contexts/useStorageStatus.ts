@@ -1,13 +1,13 @@
 import { useAppState, useRuntime } from "./RuntimeContext";
 
 export function useStorageStatus() {
-  const { store, persistence } = useRuntime();
+  const { persistence } = useRuntime();
   return {
     loadStatus: useAppState((state) => state.loadStatus),
     readError: useAppState((state) => state.readError),
     hasWriteError: useAppState((state) => state.hasWriteError),
     retryLoad: () => persistence.loadState(),
     retrySave: () => persistence.saveChanges(),
-    dismissReadError: () => store.setState({ readError: null }),
+    dismissReadError: () => persistence.dismissReadError(),
   };
 }

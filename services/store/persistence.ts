@@ -2,6 +2,7 @@ import type { Services } from "../services";
 import { readState, type UnreadableRecord } from "./readState";
 import {
   BACKUP_KEY_PREFIX,
+  DISMISSED_KEY_PREFIX,
   encodeRecord,
   isCacheKey,
   listRecords,
@@ -37,8 +38,10 @@ export class Persistence {
     this.persistedRecords = listRecords(result.state);
     this.unreadableRecords = result.unreadableRecords;
     this.decodeOtherReports = result.decodeOtherReports;
-    const [unreadableRecord] = result.unreadableRecords.values();
-    const readError = unreadableRecord?.error ?? null;
+    const reportedRecord = [...this.unreadableRecords.values()].find(
+      (record) => !record.isDismissed,
+    );
+    const readError = reportedRecord?.error ?? null;
     this.store.setState({ ...result.state, loadStatus: "partial", readError });
   }
 
@@ -53,6 +56,18 @@ export class Persistence {
       tidesByStation: { ...tidesByStation, ...reports.tidesByStation },
       loadStatus: "loaded",
     }));
+  }
+
+  /** Later launches report a record of a newer version again, but not a corrupt one. */
+  async dismissReadError(): Promise<void> {
+    this.store.setState({ readError: null });
+    const corruptRecords = [...this.unreadableRecords].filter(
+      ([, { error }]) => error === "corrupt",
+    );
+    // A failed write only repeats the report.
+    await Promise.allSettled(
+      corruptRecords.map(([key]) => this.services.storage.setItem(DISMISSED_KEY_PREFIX + key, "")),
+    );
   }
 
   /** Writes every record that differs from storage, including those whose last write failed. */
@@ -88,6 +103,7 @@ export class Persistence {
     if (unreadableRecord?.error === "newerVersion") return;
     if (unreadableRecord) {
       await storage.setItem(`${BACKUP_KEY_PREFIX}${Date.now()}/${key}`, unreadableRecord.text);
+      await storage.removeItem(DISMISSED_KEY_PREFIX + key);
       this.unreadableRecords.delete(key);
     }
     await storage.setItem(key, encodeRecord(data));

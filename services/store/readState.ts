@@ -6,13 +6,20 @@ import { wallpaperSchema } from "@/almanac/wallpaper";
 import { weatherReportSchema } from "@/almanac/weather/report";
 import { widgetConfigSchema } from "@/almanac/widgetConfig";
 import type { Services } from "../services";
-import { decodeRecord, isCacheKey, KEY_PREFIXES, PREFERENCES_KEY } from "./records";
+import {
+  decodeRecord,
+  DISMISSED_KEY_PREFIX,
+  isCacheKey,
+  KEY_PREFIXES,
+  PREFERENCES_KEY,
+} from "./records";
 import { getLocationKey, selectActivePlace } from "./selectors";
 import type { ReadError, Reports, StoredState } from "./state";
 
 export interface UnreadableRecord {
   text: string;
   error: ReadError;
+  isDismissed: boolean;
 }
 
 interface ReadResult {
@@ -32,9 +39,11 @@ function compareCreationTimes(first: { createdAt: string }, second: { createdAt:
 /** Reads every record, and validates those of the first screen. Rejects only if storage fails. */
 export async function readState({ storage, device }: Services): Promise<ReadResult> {
   const allKeys = await storage.getAllKeys();
-  const entries = await storage.multiGet(
-    allKeys.filter((key) => STATE_KEY_PREFIXES.some((prefix) => key.startsWith(prefix))),
-  );
+  const keys = allKeys.filter((key) => STATE_KEY_PREFIXES.some((prefix) => key.startsWith(prefix)));
+  // iOS keeps each report in a file, and one unreadable file fails the whole call.
+  const entries = await storage
+    .multiGet(keys)
+    .catch(() => storage.multiGet(keys.filter((key) => !isCacheKey(key))));
   const unreadableRecords = new Map<string, UnreadableRecord>();
 
   function decodeRecords<Data>(
@@ -47,8 +56,12 @@ export async function readState({ storage, device }: Services): Promise<ReadResu
       const id = key.slice(prefix.length);
       if (!key.startsWith(prefix) || text === null || !isIncluded(id)) continue;
       const { data, error } = decodeRecord(text, schema);
-      if (error === null) dataById[id] = data;
-      else if (!isCacheKey(key)) unreadableRecords.set(key, { text, error });
+      if (error === null) {
+        dataById[id] = data;
+      } else if (!isCacheKey(key)) {
+        const isDismissed = allKeys.includes(DISMISSED_KEY_PREFIX + key);
+        unreadableRecords.set(key, { text, error, isDismissed });
+      }
     }
     return dataById;
   }

@@ -6,6 +6,8 @@ export const STORAGE_FORMAT_VERSION = 1;
 
 export const CACHE_KEY_PREFIX = "ebbsky/cache/";
 export const BACKUP_KEY_PREFIX = "ebbsky/backup/";
+/** Followed by a corrupt record's key, marks that the user has dismissed its report. */
+export const DISMISSED_KEY_PREFIX = `${CACHE_KEY_PREFIX}dismissed/`;
 export const PREFERENCES_KEY = "ebbsky/preferences";
 
 /** A record's key is its prefix followed by its id. */

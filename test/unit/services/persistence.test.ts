@@ -91,6 +91,32 @@ test.each(["ebbsky/place/other", "ebbsky/preferences", "ebbsky/cache/weather/39.
   },
 );
 
+test("a cache file that fails the whole read costs no place", async () => {
+  const services = createFakeServices({ places: [DENVER] });
+  const cacheKey = "ebbsky/cache/weather/39.74,-104.98";
+  const { items, multiGet } = services.storage;
+  items.set(cacheKey, "");
+  services.storage.multiGet = async (keys) => {
+    if (keys.includes(cacheKey)) throw new Error("Failed to read storage file");
+    return multiGet(keys);
+  };
+
+  expect(await readPlaceNames(services)).toEqual(["Denver"]);
+});
+
+test.each([
+  ["corrupt", "{", null],
+  ["newer", NEWER_RECORD, "newerVersion"],
+])("a dismissed %s record %j has the error %s after a restart", async (_, text, expectedError) => {
+  const services = createFakeServices();
+  services.storage.items.set("ebbsky/place/denver", text);
+  await (await startLoadedRuntime(services)).persistence.dismissReadError();
+
+  const { store } = await startLoadedRuntime(services);
+
+  expect(store.getState().readError).toBe(expectedError);
+});
+
 test("corrupt preferences are copied to a backup key before new ones are written", async () => {
   const services = createFakeServices({ places: [DENVER] });
   services.storage.items.set("ebbsky/preferences", "{corrupt");
