@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { ErrorScreen } from "@/components/ErrorScreen";
 import { StorageNotice } from "@/components/StorageNotice";
 import { COLORS, FONT_FAMILY } from "@/components/theme";
-import { usePreloadLazyScreens } from "@/components/useLazyScreens";
+import { usePreloadLazyComponents } from "@/components/useLazyComponents";
 import { useFinishLoadAfterPaint } from "@/contexts/useFinishLoadAfterPaint";
 import { useStorageStatus } from "@/contexts/useStorageStatus";
 
@@ -17,7 +17,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   // Native builds embed the font, so the first render does not wait for this.
   useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
-  usePreloadLazyScreens();
+  usePreloadLazyComponents();
   useFinishLoadAfterPaint();
   const { loadStatus, retryLoad } = useStorageStatus();
 

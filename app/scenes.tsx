@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function ScenesRoute() {
-  const { ScenesScreen } = useLazyScreens();
+  const { ScenesScreen } = useLazyComponents();
   return <ScenesScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function SearchRoute() {
-  const { SearchScreen } = useLazyScreens();
+  const { SearchScreen } = useLazyComponents();
   return <SearchScreen />;
 }

@@ -1,8 +1,8 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 
 export default function PlacesRoute() {
-  const { PlacesScreen } = useLazyScreens();
+  const { PlacesScreen } = useLazyComponents();
   return (
     <TabRuntimeProvider>
       <PlacesScreen />

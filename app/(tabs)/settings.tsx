@@ -1,8 +1,8 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 
 export default function SettingsRoute() {
-  const { SettingsScreen } = useLazyScreens();
+  const { SettingsScreen } = useLazyComponents();
   return (
     <TabRuntimeProvider>
       <SettingsScreen />

@@ -1,5 +1,5 @@
 import { LocatingScreen } from "@/components/LocatingScreen";
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 import { useActivePlace } from "@/contexts/usePlaces";
 
@@ -12,7 +12,7 @@ export default function TidesRoute() {
 }
 
 function TidesTab() {
-  const { TidesScreen } = useLazyScreens();
+  const { TidesScreen } = useLazyComponents();
   const place = useActivePlace();
   return place ? <TidesScreen place={place} /> : <LocatingScreen title="Tides" />;
 }

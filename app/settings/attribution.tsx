@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function AttributionRoute() {
-  const { AttributionScreen } = useLazyScreens();
+  const { AttributionScreen } = useLazyComponents();
   return <AttributionScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function BrightnessRoute() {
-  const { BrightnessScreen } = useLazyScreens();
+  const { BrightnessScreen } = useLazyComponents();
   return <BrightnessScreen />;
 }

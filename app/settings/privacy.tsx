@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function PrivacyRoute() {
-  const { PrivacyScreen } = useLazyScreens();
+  const { PrivacyScreen } = useLazyComponents();
   return <PrivacyScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function UnitsRoute() {
-  const { UnitsScreen } = useLazyScreens();
+  const { UnitsScreen } = useLazyComponents();
   return <UnitsScreen />;
 }

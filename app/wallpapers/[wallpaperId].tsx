@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function SavedWallpaperRoute() {
-  const { SavedWallpaperScreen } = useLazyScreens();
+  const { SavedWallpaperScreen } = useLazyComponents();
   return <SavedWallpaperScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function WallpaperStudioRoute() {
-  const { WallpaperStudioScreen } = useLazyScreens();
+  const { WallpaperStudioScreen } = useLazyComponents();
   return <WallpaperStudioScreen />;
 }

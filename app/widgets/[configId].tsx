@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function EditWidgetRoute() {
-  const { EditWidgetScreen } = useLazyScreens();
+  const { EditWidgetScreen } = useLazyComponents();
   return <EditWidgetScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function WidgetSetupRoute() {
-  const { WidgetSetupScreen } = useLazyScreens();
+  const { WidgetSetupScreen } = useLazyComponents();
   return <WidgetSetupScreen />;
 }

@@ -1,6 +1,6 @@
-import { useLazyScreens } from "@/components/useLazyScreens";
+import { useLazyComponents } from "@/components/useLazyComponents";
 
 export default function NewWidgetRoute() {
-  const { NewWidgetScreen } = useLazyScreens();
+  const { NewWidgetScreen } = useLazyComponents();
   return <NewWidgetScreen />;
 }

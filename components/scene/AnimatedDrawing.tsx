@@ -13,12 +13,7 @@ interface AnimatedDrawingProps {
   isPlaying: boolean;
 }
 
-export default function AnimatedDrawing({
-  drawing,
-  palette,
-  numbers,
-  isPlaying,
-}: AnimatedDrawingProps) {
+export function AnimatedDrawing({ drawing, palette, numbers, isPlaying }: AnimatedDrawingProps) {
   const groups = useMemo(() => groupLayers(drawing.layers), [drawing]);
 
   function renderGroup(group: LayerGroup, index: number) {

@@ -6,11 +6,14 @@ import type { Rect } from "@/scenes/drawing";
 import { getSceneNumbers } from "@/scenes/numbers";
 import { getScenePalette } from "@/scenes/palette";
 import { getSceneDrawing } from "@/scenes/sceneDrawing";
+import { importLazyComponents } from "../useLazyComponents";
 import { DrawingView } from "./DrawingView";
 import { useIsMotionAllowed } from "./useIsMotionAllowed";
 
 // Keeps Reanimated off the first paint.
-const AnimatedDrawing = lazy(() => import("./AnimatedDrawing"));
+const AnimatedDrawing = lazy(async () => ({
+  default: (await importLazyComponents()).AnimatedDrawing,
+}));
 
 const NO_SCRIMS = { scrimOpacity: 0, precipitationScrimOpacity: 0 };
 
@@ -45,13 +48,13 @@ export const Scene = memo(function Scene(props: SceneProps) {
   const stillView = <DrawingView {...picture} />;
   return (
     <View aria-hidden style={[styles.scene, { width, height }]}>
-      {hasAnimated && isMotionAllowed ? (
-        <Suspense fallback={stillView}>
+      <Suspense fallback={stillView}>
+        {hasAnimated && isMotionAllowed ? (
           <AnimatedDrawing {...picture} isPlaying={isAnimated} />
-        </Suspense>
-      ) : (
-        stillView
-      )}
+        ) : (
+          stillView
+        )}
+      </Suspense>
     </View>
   );
 });

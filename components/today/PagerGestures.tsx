@@ -20,7 +20,7 @@ interface PagerGesturesProps {
 }
 
 /** A transparent layer for swipe, tap and long press, each also a screen-reader action. */
-export default function PagerGestures(props: PagerGesturesProps) {
+export function PagerGestures(props: PagerGesturesProps) {
   const { hasPrevious, hasNext, tapLabel, onDrag, onStep, onTap, onLongPress } = props;
 
   const pan = Gesture.Pan()

@@ -1,10 +1,11 @@
 import { lazy, Suspense, type ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import type { Place } from "@/almanac/places/place";
+import { importLazyComponents } from "../useLazyComponents";
 import { usePagerOffset } from "./usePagerOffset";
 
 // Gesture Handler loads Reanimated, so both stay out of the first paint.
-const PagerGestures = lazy(() => import("./PagerGestures"));
+const PagerGestures = lazy(async () => ({ default: (await importLazyComponents()).PagerGestures }));
 
 interface PlacePagerProps {
   places: Place[];

@@ -1,5 +1,7 @@
-// Imported only by `useLazyScreens`. The screens share one entry, because Metro moves the code that
-// two lazy entries have in common into a bundle that loads at start-up.
+// The components that the first paint does not need. They share one entry, because Metro moves the
+// code that two lazy entries have in common into a bundle that loads at start-up.
+export { AnimatedDrawing } from "./scene/AnimatedDrawing";
+export { PagerGestures } from "./today/PagerGestures";
 export { SearchScreen } from "./search/SearchScreen";
 export { ForecastScreen } from "./forecast/ForecastScreen";
 export { TidesScreen } from "./tides/TidesScreen";
