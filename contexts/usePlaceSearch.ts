@@ -9,7 +9,7 @@ const SEARCH_DEBOUNCE_MS = 400;
 export type PlaceSearch =
   | { status: "invalid"; message: string }
   | { status: "pending" }
-  | { status: "failed"; retry: () => void }
+  | { status: "failed"; retry: (() => void) | null }
   | { status: "done"; query: string; results: SearchResult[] };
 
 /** Searches for `text` once it is valid and has not changed for 400 ms. */
@@ -22,7 +22,7 @@ export function usePlaceSearch(text: string): PlaceSearch {
     query === null ? null : (signal) => geocoder.searchPlaces(query, signal),
   );
 
-  if (hasFailed) return { status: "failed", retry };
+  if (hasFailed) return { status: "failed", retry: query === null ? null : retry };
   if (!parsedText.success) return { status: "invalid", message: parsedText.issues[0].message };
   if (query === null || data === undefined) return { status: "pending" };
   return { status: "done", query, results: data };

@@ -7,7 +7,7 @@ import { AppPressable } from "../AppPressable";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Scene } from "../scene/Scene";
-import { scaleSize, SPACING } from "../theme";
+import { COLORS, scaleSize, SPACING } from "../theme";
 
 interface SceneTileProps {
   sceneId: SceneId;
@@ -17,9 +17,12 @@ interface SceneTileProps {
   onPress: () => void;
 }
 
+const ASPECT_RATIO = 4 / 3;
+
 export function SceneTile({ sceneId, preview, width, isSelected, onPress }: SceneTileProps) {
   // Building seven landscapes would delay the screen's first frame.
   const isDrawn = useDeferredValue(true, false);
+  const height = Math.round(width / ASPECT_RATIO);
 
   return (
     <AppPressable
@@ -29,9 +32,9 @@ export function SceneTile({ sceneId, preview, width, isSelected, onPress }: Scen
       onPress={onPress}
       style={{ width }}
     >
-      <View style={{ height: width }}>
+      <View style={[styles.picture, { height }]}>
         {isDrawn && (
-          <Scene sceneId={sceneId} {...preview} width={width} height={width} isAnimated={false} />
+          <Scene sceneId={sceneId} {...preview} width={width} height={height} isAnimated={false} />
         )}
       </View>
       <View style={styles.caption}>
@@ -45,6 +48,12 @@ export function SceneTile({ sceneId, preview, width, isSelected, onPress }: Scen
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.sm },
-  name: { flex: 1 },
+  picture: { backgroundColor: `${COLORS.secondaryText}20` },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
 });

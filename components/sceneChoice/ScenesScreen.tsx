@@ -44,5 +44,5 @@ export function ScenesScreen() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: TILE_GAP, rowGap: SPACING.sm },
 });

@@ -15,7 +15,9 @@ export function SearchStatus({ search }: { search: PlaceSearch }) {
         <View aria-live="polite">
           <AppText variant="title">Search needs a connection</AppText>
           <AppText color="secondaryText">It continues as soon as you’re back online.</AppText>
-          <TextButton variant="heading" color="accent" label="Try again" onPress={search.retry} />
+          {search.retry && (
+            <TextButton variant="heading" color="accent" label="Try again" onPress={search.retry} />
+          )}
         </View>
       );
     case "done":

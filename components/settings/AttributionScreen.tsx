@@ -17,6 +17,11 @@ const CREDITS = [
     sites: ["geonames.org", "creativecommons.org/licenses/by/4.0"],
   },
   {
+    title: "Time zone boundaries",
+    text: "© OpenStreetMap contributors, under the Open Database License.",
+    sites: ["openstreetmap.org/copyright"],
+  },
+  {
     title: "Typeface",
     text: "Public Sans, under the SIL Open Font License 1.1.",
     sites: ["public-sans.digital.gov"],

@@ -88,6 +88,12 @@ test("Attribution credits the provider that the forecast names", async ({ page, 
 });
 
 test.describe("Scenes", () => {
+  test("draws all seven landscapes", async ({ page, app }) => {
+    await app.open("/scenes", { places: [NEWPORT] });
+
+    await expect(page.getByRole("radio").filter({ has: page.locator("svg stop") })).toHaveCount(7);
+  });
+
   test("sets the scene of a place that follows the default", async ({ page, app }) => {
     await openSettings(app, DENVER);
     await pressButton(page, /^Default scene/);

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { fireEventAsync, screen, userEvent, within } from "@testing-library/react-native";
+import { fireEventAsync, screen, within } from "@testing-library/react-native";
 import { buildSeedPlaces } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";

@@ -136,8 +136,10 @@ export function buildGraphLayout(input: GraphInput, width: number, height: numbe
     ),
     extremes: extremes.map(({ type, time, heightM }) => {
       const x = timeScale(time);
-      const hasRoom = Math.min(x - nowX, plotWidth - x) >= EXTREME_LABEL_HALF_WIDTH;
-      return { type, x, y: getY(heightM), label: hasRoom ? formatTime(time, options) : null };
+      // The line below the now marker would cross the label of a nearby low.
+      const minX = type === "L" ? nowX : 0;
+      const isLabeled = Math.min(x - minX, plotWidth - x) >= EXTREME_LABEL_HALF_WIDTH;
+      return { type, x, y: getY(heightM), label: isLabeled ? formatTime(time, options) : null };
     }),
   };
 }
