@@ -1,6 +1,7 @@
-// A sandstone butte beyond wind-carved dunes, seen past a saguaro on a stony rise.
+// A sandstone butte beyond wind-carved dunes, seen past a saguaro and a camper on a stony rise.
 import type { Landscape } from "../landscape";
 import { drawButtes, drawFarMesas, drawNightWash, drawPlain } from "./desert/buttes";
+import { drawCamper } from "./desert/camper";
 import { drawDunes } from "./desert/dunes";
 import { drawHawk, drawRoadrunner } from "./desert/life";
 import { HORIZON_Y, MATERIALS } from "./desert/materials";
@@ -20,6 +21,7 @@ export const desert: Landscape = {
     drawDunes(canvas);
     drawRise(canvas);
     drawNightWash(canvas);
+    drawCamper(canvas);
     drawScrub(canvas);
     drawRoadrunner(canvas);
     drawNearLedge(canvas);

@@ -37,7 +37,7 @@ export function drawHawk(canvas: Canvas): void {
 }
 
 export function drawRoadrunner(canvas: Canvas): void {
-  const feet = { x: 1016, y: 896, scale: 1.05 };
+  const feet = { x: 944, y: 908, scale: 0.85 };
   const motions = [createDartMotion(78, 17_000)];
   canvas.addLayer({ pivot: feet, opacities: LIFE_OPACITIES, motions }, () => {
     canvas.fill(createLens(feet.x - 3, feet.y + 1, 44, 3), createSolid(SLOTS.shadow, 0.2));

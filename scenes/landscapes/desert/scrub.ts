@@ -10,12 +10,14 @@ import {
 } from "@/scenes/kit/cacti";
 import { drawCastShadow } from "@/scenes/kit/castShadows";
 import { closeLine, roughenLine } from "@/scenes/kit/edges";
+import { drawFoliage, type Foliage } from "@/scenes/kit/foliage";
 import { createGrass } from "@/scenes/kit/grass";
 import { parseOutline } from "@/scenes/kit/outline";
 import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
-import { createLens } from "@/scenes/kit/primitives";
+import { createDiamond, createLens } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
+import { snapOutline } from "@/scenes/kit/snap";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 
@@ -46,7 +48,6 @@ const BOULDERS: Rock[] = [
   { x: 640, y: 900, width: 54, height: 24 },
   { x: 826, y: 900, width: 50, height: 25, topWidth: 0.4 },
   { x: 896, y: 904, width: 26, height: 12 },
-  { x: 1150, y: 900, width: 34, height: 15 },
   { x: 1400, y: 896, width: 84, height: 40, lean: 0.1 },
   { x: 1740, y: 910, width: 48, height: 20 },
 ];
@@ -58,16 +59,22 @@ const BUNCHGRASS: Plant[] = [
   { x: 720, y: 868, height: 22 },
   { x: 878, y: 900, height: 24 },
   { x: 940, y: 874, height: 15 },
-  { x: 1176, y: 900, height: 20 },
   { x: 1310, y: 886, height: 22 },
   { x: 1556, y: 892, height: 28 },
   { x: 1640, y: 916, height: 30 },
 ];
 
+const BRITTLEBUSHES: Foliage[] = [
+  { x: 268, y: 944, width: 76, height: 52 },
+  { x: 856, y: 946, width: 78, height: 56 },
+  { x: 1140, y: 948, width: 72, height: 54 },
+  { x: 1460, y: 956, width: 84, height: 58 },
+];
+
 const OCOTILLOS: Plant[] = [
   { x: 400, y: 912, height: 96 },
   { x: 684, y: 890, height: 70 },
-  { x: 1166, y: 898, height: 92 },
+  { x: 1216, y: 890, height: 104 },
   { x: 1664, y: 914, height: 104 },
 ];
 
@@ -86,7 +93,7 @@ const PRICKLY_PEARS: Plant[] = [
 
 export function drawRise(canvas: Canvas): void {
   const random = createRandom("gravel");
-  const pebbles = scatterPositions(random, 0, STAGE_WIDTH, canvas.isGlance ? 0 : 110).map((x) =>
+  const pebbles = scatterPositions(random, 0, STAGE_WIDTH, canvas.isGlance ? 0 : 76).map((x) =>
     createLens(x, random(888, 960), random(4, 16), random(1, 2.4)),
   );
   const boulderShadows = BOULDERS.map(({ x, y, width }) => createLens(x, y, width * 1.6, 5));
@@ -95,6 +102,25 @@ export function drawRise(canvas: Canvas): void {
     createVerticalGradient(870, 990, [gravel.lit, slipFace.shade]),
   );
   canvas.fill([...pebbles, ...boulderShadows], createSolid(boulder.shade, 0.4));
+}
+
+function drawBrittlebushes(canvas: Canvas): void {
+  drawFoliage(canvas, BRITTLEBUSHES, sage);
+  const blossoms = BRITTLEBUSHES.flatMap(({ x, y, width, height }) => {
+    const random = createRandom(x);
+    return scatterPositions(random, 0.1, Math.PI - 0.1, 15).map((angle, index) => {
+      const radius = index % 2 === 0 ? random(0.42, 0.52) : random(0.1, 0.34);
+      return createDiamond(
+        x + Math.cos(angle) * width * radius,
+        y - Math.sin(angle) * height * radius,
+        2.6,
+      );
+    });
+  });
+  canvas.fill(
+    blossoms.map((outline) => snapOutline(canvas, outline)),
+    MATERIALS.yellowBlossom.lit,
+  );
 }
 
 export function drawScrub(canvas: Canvas): void {
@@ -109,6 +135,7 @@ export function drawScrub(canvas: Canvas): void {
     ),
     sage.mid,
   );
+  if (!canvas.isGlance) drawBrittlebushes(canvas);
 }
 
 /** The dark foreground. */
