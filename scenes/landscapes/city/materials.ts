@@ -8,12 +8,12 @@ export const BRIDGE_WATER_Y = 842;
 
 export const MATERIALS = defineMaterials({
   farTowers: { color: "#5f7cab", depth: 0.66 },
-  middleTowers: { color: "#8a90c0", depth: 0.48 },
-  limestone: { color: "#f3dfc0", depth: 0.16 },
-  glass: { color: "#739fdc", depth: 0.16 },
-  terracotta: { color: "#cf9478", depth: 0.2 },
-  copper: { color: "#58a89a", depth: 0.14, collectsSnow: true },
-  farTrees: { color: "#4f8f62", depth: 0.26, collectsSnow: true },
+  middleTowers: { color: "#6f7cb8", depth: 0.42 },
+  limestone: { color: "#fbe6c4", depth: 0.07 },
+  glass: { color: "#4f8fdc", depth: 0.08 },
+  terracotta: { color: "#d98560", depth: 0.08 },
+  copper: { color: "#3fa898", depth: 0.07, collectsSnow: true },
+  farTrees: { color: "#3f8f55", depth: 0.12, collectsSnow: true },
   masonry: { color: "#e2c39c", depth: 0.05 },
   steel: { color: "#d9483b", depth: 0.03 },
   brick: { color: "#bf7458", depth: 0.08 },

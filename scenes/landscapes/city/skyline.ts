@@ -59,7 +59,11 @@ const TERRACOTTA_TOWERS: Tower[] = [
   { x: 1222, width: 40, roofY: 698, setbackCount: 1 },
 ];
 
-export const DOWNTOWN_TOWERS = [...GLASS_TOWERS, ...LIMESTONE_TOWERS, ...TERRACOTTA_TOWERS];
+export const DOWNTOWN_ROWS = [
+  { towers: GLASS_TOWERS, material: glass },
+  { towers: LIMESTONE_TOWERS, material: limestone },
+  { towers: TERRACOTTA_TOWERS, material: terracotta },
+];
 
 const SPIRE =
   "M978 513Q978 500 982 496Q982 486 986 482Q987 472 990.6 467L992 437 993.4 467Q997 472 998 482Q1002 486 1002 496Q1006 500 1006 513";
@@ -79,7 +83,7 @@ const COPPER_LEFT_FACES = `M1104 623 1122 594 1126 623 M924 635Q926 620 938 617Q
 function createRoofline(canvas: Canvas, limitPath: string): Outline {
   const limit = parseOutline(limitPath);
   const random = createRandom(limitPath);
-  const edges = scatterPositions(random, -30, STAGE_WIDTH + 60, canvas.isGlance ? 70 : 130);
+  const edges = scatterPositions(random, -30, STAGE_WIDTH + 60, canvas.isGlance ? 56 : 130);
   const roofs = edges.flatMap((left, index) => {
     const right = edges[index + 1] ?? left;
     const top = Math.max(getLineY(limit, left), getLineY(limit, right));
@@ -125,12 +129,7 @@ export function drawDowntown(canvas: Canvas): void {
   canvas.fill(parseOutlines(SPIRE), limestone.right);
   canvas.fill(parseOutlines(SPIRE_LEFT_FACE), limestone.left);
   canvas.fill(parseOutlines(SPIRE_WINDOWS), glass.shade);
-  const rows = [
-    { towers: GLASS_TOWERS, material: glass },
-    { towers: LIMESTONE_TOWERS, material: limestone },
-    { towers: TERRACOTTA_TOWERS, material: terracotta },
-  ];
-  for (const { towers, material } of rows) {
+  for (const { towers, material } of DOWNTOWN_ROWS) {
     drawTowers(canvas, towers, material);
     drawGlazing(canvas, towers);
     drawLitWindows(canvas, towers, 0.3, 0.92);
@@ -141,7 +140,7 @@ export function drawDowntown(canvas: Canvas): void {
     drawGlow(canvas, { x: 992, y: 498, radius: 54, opacity: 0.6 });
     canvas.fill(parseOutlines(SPIRE_WINDOWS), SLOTS.lampCore);
   });
-  drawStreetHaze(canvas, 660, 0.45);
+  drawStreetHaze(canvas, 680, 0.26);
 }
 
 /** The park along the far bank. */
