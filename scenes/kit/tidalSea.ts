@@ -1,12 +1,12 @@
 import type { Canvas } from "../canvas";
-import { STAGE_WIDTH } from "../landscape";
+import { STAGE_HEIGHT, STAGE_WIDTH } from "../landscape";
 import { SLOTS, type Material } from "../materials";
-import { bindNumber } from "./bindings";
+import { bindNumber, bindOpacity } from "./bindings";
 import { closeLine, getLineY, joinLines, smoothLine } from "./edges";
 import { createSwayMotion } from "./motions";
 import { parseOutline, transformOutline, type Outline, type Point } from "./outline";
-import { createSolid } from "./paint";
-import { createRibbon } from "./primitives";
+import { createFadeStops, createSolid, createVerticalGradient } from "./paint";
+import { createRect, createRibbon } from "./primitives";
 import { createRandom, scatterPositions } from "./random";
 import { createWaterGradient, drawGlitter, drawRipples } from "./water";
 
@@ -37,6 +37,21 @@ export function createShoreLine(shore: Shore, offset: number, amplitude: number)
 /** Returns where `line`, drawn at low water, lies at high water. */
 export function scaleToHighWater({ horizonY, highWaterScale }: Shore, line: Point[]): Point[] {
   return transformOutline(line, { y: horizonY * (1 - highWaterScale), scaleY: highWaterScale });
+}
+
+/** Draws the flats under the sea. They mirror the sky, and after dark show little of their own color. */
+export function drawWetSand(
+  canvas: Canvas,
+  { horizonY, deepWaterY }: Shore,
+  wetSand: Material,
+): void {
+  const flats = createRect(0, horizonY + 10, STAGE_WIDTH, STAGE_HEIGHT - horizonY);
+  const sheenStops = createFadeStops(SLOTS.skyHorizon, [0.5, 0.05]);
+  canvas.fill(flats, wetSand.lit);
+  canvas.fill(flats, createVerticalGradient(deepWaterY + 20, deepWaterY + 140, sheenStops));
+  canvas.addLayer({ opacities: [bindOpacity("darkness", 0, 1)] }, () =>
+    canvas.fill(flats, createSolid(SLOTS.haze, 0.45)),
+  );
 }
 
 /** A line of foam that thickens and thins, and breaks where `minWidth` is negative. */

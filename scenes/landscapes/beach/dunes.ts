@@ -33,8 +33,8 @@ const SEA_GRAPES: Foliage[] = [
 ];
 
 const PALMS: Palm[] = [
-  { x: 812, y: 900, height: 346, lean: 0.53, frondLength: 66 },
-  { x: 752, y: 938, height: 442, lean: 0.4, frondLength: 86 },
+  { x: 776, y: 930, height: 366, lean: 0.5, frondLength: 66 },
+  { x: 748, y: 938, height: 442, lean: 0.36, frondLength: 86 },
   { x: 1680, y: 830, height: 270, lean: -0.26, frondLength: 70 },
   { x: 1706, y: 830, height: 200, lean: 0.3, frondLength: 60 },
 ];

@@ -11,7 +11,7 @@ import { MATERIALS } from "./materials";
 
 const { coralPaint, whitePaint, yellowPaint, roof, timber, iron } = MATERIALS;
 
-const BASE = { x: 904, y: 908 };
+const BASE = { x: 950, y: 908 };
 const MASTHEAD = { x: BASE.x - 9, y: BASE.y - 168 };
 const LIFE_RING = { x: BASE.x - 29, y: BASE.y - 61 };
 

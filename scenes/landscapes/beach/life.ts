@@ -23,9 +23,9 @@ const PELICAN_WINGS = `M-3 0-4-10Q3-19 19-23L15-19.5 19-19.5 14-16.5 17-16Q9-13 
 
 /** Positions at low water. A rotated bird is probing the sand. */
 const SANDPIPERS = [
-  { x: 1044, y: 784, scale: 0.8 },
-  { x: 1068, y: 788, scale: 0.9, rotationDeg: 30 },
-  { x: 1102, y: 787, scale: 0.85 },
+  { x: 1100, y: 784, scale: 0.8 },
+  { x: 1124, y: 788, scale: 0.9, rotationDeg: 30 },
+  { x: 1158, y: 787, scale: 0.85 },
 ];
 
 const PELICANS = [

@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
 import { closeLine, flattenLine, getLineY, smoothOutline } from "@/scenes/kit/edges";
 import { parseOutline, parseOutlines, transformOutline, type Outline } from "@/scenes/kit/outline";
-import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
-import { createLens, createRect } from "@/scenes/kit/primitives";
+import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { createLens } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
-import { createShoreLine, scaleToHighWater } from "@/scenes/kit/tidalSea";
+import { createShoreLine, drawWetSand, scaleToHighWater } from "@/scenes/kit/tidalSea";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS, SHORE } from "./materials";
@@ -15,12 +15,12 @@ const { sand, wetSand, rock, weed } = MATERIALS;
 const POOLS = `M984 832 1020 820 1070 821 1104 814 1160 819 1122 828 1092 829 1064 840 1010 841
   M1092 862 1130 850 1190 852 1240 846 1300 856 1230 864 1180 872 1120 871
   M520 822 570 808 650 812 720 806 790 816 700 824 640 834 560 832 M330 790 380 782 470 792 420 800 360 798`;
-const FOOTPRINT_TRAIL = "M1030 916Q1080 920 1110 910Q1130 902 1170 901";
+const FOOTPRINT_TRAIL = "M1076 916Q1126 920 1156 910Q1176 902 1216 901";
 
 const POOL_ROCKS: Rock[] = [
   { x: 548, y: 816, width: 38, height: 16 },
   { x: 700, y: 826, width: 24, height: 10 },
-  { x: 1010, y: 826, width: 26, height: 12 },
+  { x: 1036, y: 826, width: 26, height: 12 },
   { x: 1086, y: 835, width: 15, height: 7 },
   { x: 1128, y: 858, width: 34, height: 15, lean: 0.1 },
   { x: 1154, y: 857, width: 15, height: 7 },
@@ -48,14 +48,12 @@ function createRippleMarks(top: number, bottom: number): Outline[] {
 
 /** Wet sand, pools and weed. The sea covers them as the tide rises. */
 export function drawFlats(canvas: Canvas): void {
-  const flats = createRect(0, 700, STAGE_WIDTH, 220);
   const pools = parseOutlines(POOLS).map(smoothOutline);
   const poolRims = pools.map((pool) => transformOutline(pool, { y: -1.6 }));
   const rippleMarks = canvas.isGlance ? [] : createRippleMarks(795, 880);
-  canvas.fill(flats, wetSand.lit);
-  canvas.fill(flats, createVerticalGradient(770, 880, createFadeStops(SLOTS.skyHorizon, [0.4, 0])));
+  drawWetSand(canvas, SHORE, wetSand);
   canvas.fill([...poolRims, ...rippleMarks], createSolid(wetSand.shade, 0.28));
-  canvas.fill(pools, createVerticalGradient(800, 880, [SLOTS.waterFar, SLOTS.waterMiddle]));
+  canvas.fill(pools, createVerticalGradient(800, 880, [SLOTS.skyLower, SLOTS.waterFar]));
   drawRocks(canvas, POOL_ROCKS, rock);
   canvas.fill([...POOL_ROCKS, ...WEED_PATCHES].flatMap(createWeed), weed.lit);
 }
@@ -69,7 +67,7 @@ export function drawDrySand(canvas: Canvas): void {
   if (canvas.isGlance) return;
   const trail = flattenLine(parseOutline(FOOTPRINT_TRAIL));
   const footprints = Array.from({ length: 13 }, (_, index) => {
-    const x = 1034 + index * 10;
+    const x = 1080 + index * 10;
     return createLens(x, getLineY(trail, x) + (index % 2) * 3.5, 7, 2);
   });
   canvas.fill([...footprints, ...createRippleMarks(900, 955)], createSolid(sand.shade, 0.3));

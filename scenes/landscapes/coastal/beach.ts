@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
 import { closeLine, smoothOutline } from "@/scenes/kit/edges";
 import { parseOutlines, transformOutline, transformPath, type Outline } from "@/scenes/kit/outline";
-import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
-import { createLens, createRect } from "@/scenes/kit/primitives";
+import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
+import { createLens } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
-import { createShoreLine, scaleToHighWater, type Shore } from "@/scenes/kit/tidalSea";
+import { createShoreLine, drawWetSand, scaleToHighWater, type Shore } from "@/scenes/kit/tidalSea";
 import { STAGE_HEIGHT, STAGE_WIDTH } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { HORIZON_Y, MATERIALS } from "./materials";
@@ -45,12 +45,7 @@ const STARFISH = "M0-6 1.5-2 6-2 2.5 1 4 5 0 2.6-4 5-2.5 1-6-2-1.5-2";
 
 /** Wet sand that mirrors the sky, and dry sand above the high water line. */
 export function drawBeach(canvas: Canvas): void {
-  const flats = createRect(0, 750, STAGE_WIDTH, STAGE_HEIGHT - 750);
-  canvas.fill(flats, wetSand.lit);
-  canvas.fill(
-    flats,
-    createVerticalGradient(780, 900, createFadeStops(SLOTS.skyHorizon, [0.55, 0.08])),
-  );
+  drawWetSand(canvas, SHORE, wetSand);
   const driftLine = scaleToHighWater(SHORE, createShoreLine(SHORE, -7, 4));
   canvas.fill(
     closeLine(driftLine, STAGE_HEIGHT),

@@ -9,7 +9,7 @@ const { redPaint, whitewash, iron } = MATERIALS;
 
 const MOORING = { x: 930, y: 828 };
 /** The tide level at which the water's edge has passed the mooring. */
-const AFLOAT_LEVEL = 0.46;
+const AFLOAT_LEVEL = 0.34;
 /** Narrow, so that the two poses never show together. */
 const SWITCH_WIDTH = 0.0001;
 

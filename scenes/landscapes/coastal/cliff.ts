@@ -13,7 +13,7 @@ import {
 } from "@/scenes/kit/outline";
 import { createFadeStops, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { createLens } from "@/scenes/kit/primitives";
-import { createRandom, scatterPositions } from "@/scenes/kit/random";
+import { createRandom, scatterPositions, type Random } from "@/scenes/kit/random";
 import { snapOutline } from "@/scenes/kit/snap";
 import { SLOTS } from "@/scenes/materials";
 import { getFraction, lerp } from "@/utils/math";
@@ -35,8 +35,7 @@ const STRATUM_COUNT = 7;
 const TIDE_RANGE = 13;
 
 /** Returns a line from `top` to `bottom` that steps sideways at each stratum. */
-function createEdge(top: Point, bottom: Point): Point[] {
-  const random = createRandom(top.x + bottom.y);
+function createEdge(top: Point, bottom: Point, random: Random): Point[] {
   const maxOffset = (bottom.y - top.y) * 0.046;
   const steps = Array.from({ length: STRATUM_COUNT - 1 }, (_, index) => {
     const { x, y } = lerpPoint(top, bottom, (index + random(0.7, 1.3)) / STRATUM_COUNT);
@@ -46,8 +45,7 @@ function createEdge(top: Point, bottom: Point): Point[] {
 }
 
 /** Returns thin wedges along some of the strata between two edges. */
-function createLedges(leftEdge: Point[], rightEdge: Point[]): Outline[] {
-  const random = createRandom(leftEdge[0]?.x ?? 0);
+function createLedges(leftEdge: Point[], rightEdge: Point[], random: Random): Outline[] {
   return leftEdge.slice(0, -1).flatMap((start, index) => {
     const end = rightEdge[index];
     if (!end || index === 0 || random() < 0.55) return [];
@@ -59,7 +57,8 @@ function createLedges(leftEdge: Point[], rightEdge: Point[]): Outline[] {
 function createFaces(cliff: Cliff) {
   const rim = parseOutline(cliff.rim);
   const foot = parseOutline(cliff.foot);
-  const edges = rim.map((top, index) => createEdge(top, foot[index] ?? top));
+  const random = createRandom(getBox(foot).left);
+  const edges = rim.map((top, index) => createEdge(top, foot[index] ?? top, random));
   const walls = edges
     .slice(1)
     .map((rightEdge, index) => ({ leftEdge: edges[index] ?? [], rightEdge }));
@@ -71,7 +70,7 @@ function createFaces(cliff: Cliff) {
     silhouettes: [joinLines([...rim, ...(edges.at(-1) ?? [])], [...(edges[0] ?? []), ...foot])],
     leftWalls: listWalls(0),
     rightWalls: listWalls(2),
-    ledges: walls.flatMap((wall) => createLedges(wall.leftEdge, wall.rightEdge)),
+    ledges: walls.flatMap((wall) => createLedges(wall.leftEdge, wall.rightEdge, random)),
   };
 }
 
@@ -93,29 +92,28 @@ function drawWalls(canvas: Canvas, cliffs: Cliff[]): void {
 }
 
 function drawTurf(canvas: Canvas, cliffs: Cliff[]): void {
-  const createCaps = (overhang: number) =>
-    cliffs.flatMap(({ rim, skyline }) => {
-      if (!skyline) return [];
-      const edge = transformOutline(parseOutline(rim), { y: overhang });
-      const fringe = snapOutline(canvas, roughenLine(edge, createRandom(rim), 0.22, 11));
-      return [joinLines(parseOutline(skyline), fringe)];
-    });
-  if (!canvas.isGlance) canvas.fill(createCaps(9), createSolid(SLOTS.shadow, 0.2));
-  const caps = createCaps(4);
+  const caps = cliffs.flatMap(({ rim, skyline }) => {
+    if (!skyline) return [];
+    const overhang = transformOutline(parseOutline(rim), { y: 4 });
+    const fringe = roughenLine(overhang, createRandom(getBox(overhang).left), 0.22, 11);
+    return [joinLines(parseOutline(skyline), snapOutline(canvas, fringe))];
+  });
+  if (!canvas.isGlance) {
+    const shadows = caps.map((cap) => snapOutline(canvas, transformOutline(cap, { y: 5 })));
+    canvas.fill(shadows, createSolid(SLOTS.shadow, 0.2));
+  }
   const { top, bottom } = getBox(caps.flat());
   canvas.fill(caps, createVerticalGradient(top - 60, bottom, [turf.mid, turf.shade]));
 }
 
-function filterVisibleCliffs(canvas: Canvas, cliffs: Cliff[]): Cliff[] {
-  return cliffs.filter(({ foot, skyline = "" }) => {
-    const { left, right } = getBox(parseOutlines(foot + skyline).flat());
-    return canvas.isInView((left + right) / 2, (right - left) / 2);
-  });
+function isLineInView(canvas: Canvas, line: Point[]): boolean {
+  const { left, right } = getBox(line);
+  return canvas.isInView((left + right) / 2, (right - left) / 2);
 }
 
 /** Draws one depth band of cliffs. Cliffs that overlap belong in separate calls. */
 export function drawCliffs(canvas: Canvas, cliffs: Cliff[]): void {
-  const visibleCliffs = filterVisibleCliffs(canvas, cliffs);
+  const visibleCliffs = cliffs.filter(({ foot }) => isLineInView(canvas, parseOutline(foot)));
   drawWalls(canvas, visibleCliffs);
   drawTurf(canvas, visibleCliffs);
 }
@@ -152,7 +150,7 @@ function scatterLenses(foot: Point[], offsetY: number, width: number, height: nu
  * surf around it. `feet` has one contour per rock. `surfOpacities` hides the surf of a dry foot.
  */
 export function drawWaterlines(canvas: Canvas, feet: string, surfOpacities: Binding[] = []): void {
-  const lines = parseOutlines(feet);
+  const lines = parseOutlines(feet).filter((line) => isLineInView(canvas, line));
   const y = bindNumber("tideLevel", TIDE_RANGE, 0);
   canvas.addLayer({ y }, () => canvas.fill(lines.map(createWeedBand), wrack.mid));
   canvas.addLayer({ y, opacities: surfOpacities }, () => {

@@ -47,9 +47,9 @@ export function drawWhale(canvas: Canvas): void {
 
 export function drawGulls(canvas: Canvas): void {
   const gulls = [
-    { x: 872, y: 516, wingspan: 32, bankDeg: -10 },
-    { x: 902, y: 554, wingspan: 22, bankDeg: 8 },
-    { x: 852, y: 546, wingspan: 16, bankDeg: -4 },
+    { x: 884, y: 484, wingspan: 32, bankDeg: -10 },
+    { x: 914, y: 508, wingspan: 22, bankDeg: 8 },
+    { x: 1040, y: 488, wingspan: 16, bankDeg: -4 },
   ];
   drawBirds(canvas, canvas.isGlance ? gulls.slice(0, 2) : gulls, whitewash.lit, iron.mid);
 }
