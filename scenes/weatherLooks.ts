@@ -30,7 +30,7 @@ const LOOKS_BY_KIND: Record<ConditionKind, WeatherLook> = {
   wind: { atmosphereId: "clear", clarity: 1, clouds: 0.4, minWind: 0.7 },
   hot: { atmosphereId: "heat", clarity: 1 },
   frigid: { atmosphereId: "frost", clarity: 1, clouds: 0.1, fog: 0.25 },
-  drizzle: { atmosphereId: "drizzle", clouds: 1, rain: 0.35, fog: 0.3 },
+  drizzle: { atmosphereId: "drizzle", clouds: 1, rain: 0.4, fog: 0.2 },
   sunShowers: { atmosphereId: "showers", clarity: 0.9, clouds: 0.6, rain: 0.45 },
   rain: { atmosphereId: "rain", clouds: 1, rain: 0.7, fog: 0.15 },
   heavyRain: { atmosphereId: "rain", clouds: 1, rain: 1, fog: 0.3 },

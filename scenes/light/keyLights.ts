@@ -106,7 +106,7 @@ export const KEY_LIGHTS = {
     waterFar: "#1f3d6a",
     cloudLit: "#4a6396",
     cloudShade: "#1c315c",
-    sun: "#ffe2b0",
+    sun: "#f8f4e3",
     glow: "#2f5284",
     scrim: "#040818",
   },

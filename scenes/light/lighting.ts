@@ -20,9 +20,9 @@ const COLOR_NAMES = Object.keys(KEY_LIGHTS.day) as (keyof LightColors<string>)[]
 const BLACK: Oklab = { l: 0, a: 0, b: 0 };
 
 /** Lightness of an obscured sky, relative to midday. */
-const BRIGHTNESS_BY_PHASE = { night: 0.52, dusk: 0.68, dawn: 0.82, golden: 0.94, day: 1 };
+const BRIGHTNESS_BY_PHASE = { night: 0.64, dusk: 0.68, dawn: 0.82, golden: 0.94, day: 1 };
 /** Scales the weather's weight, so that each phase keeps some of its hue under cloud. */
-const WEATHER_WEIGHT_BY_PHASE = { night: 0.62, dusk: 0.86, dawn: 0.9, golden: 0.95, day: 1 };
+const WEATHER_WEIGHT_BY_PHASE = { night: 0.56, dusk: 0.76, dawn: 0.78, golden: 0.8, day: 1 };
 
 export function getLighting({ sun, moon, weather }: Moment, latitude: number): Lighting {
   const { atmosphereId } = getWeatherLook(weather);

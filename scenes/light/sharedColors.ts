@@ -3,7 +3,7 @@ import type { SharedSlotName } from "../materials";
 import { mixOklab, parseHex, toOklab, type Oklab } from "./color";
 import type { LightColors } from "./keyLights";
 
-const MOON = toOklab(parseHex("#f8f4e3"));
+const MOON_LIGHTNESS = 0.965;
 const STAR = toOklab(parseHex("#eef3ff"));
 const LAMP = toOklab(parseHex("#ffc966"));
 const LAMP_CORE = toOklab(parseHex("#fff3c9"));
@@ -26,7 +26,8 @@ export function getSharedColors(light: LightColors<Oklab>): Record<SharedSlotNam
     shadow: { l: light.shade.l * 0.34, a: light.shade.a * 0.6, b: light.shade.b * 0.6 },
     foam: mixOklab(mixOklab(light.lit, light.skyLower, 0.15), STAR, 0.14),
     precipitation: mixOklab(light.lit, STAR, 0.35),
-    moon: MOON,
+    // The air that reddens the sun also reddens the moon.
+    moon: { ...light.sun, l: MOON_LIGHTNESS },
     star: STAR,
     lamp: LAMP,
     lampCore: LAMP_CORE,

@@ -98,7 +98,7 @@ function drawCloudBase(canvas: Canvas, baseY: number, billowWidth: number): void
     0.2,
   );
   const top = baseY - billowWidth * 1.3;
-  const stops = createFadeStops(SLOTS.scrim, [0, 0.3]);
+  const stops = createFadeStops(SLOTS.scrim, [0, 0.36]);
   canvas.fill(closeLine(base, top), createVerticalGradient(top, baseY + billowWidth * 0.4, stops));
 }
 

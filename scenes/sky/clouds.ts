@@ -18,9 +18,9 @@ interface Cumulus {
 }
 
 const CUMULUS_CLOUDS: Cumulus[] = [
-  { across: 0.2, altitude: 0.27, width: 150, minCover: 0.1 },
-  { across: 0.78, altitude: 0.43, width: 220, minCover: 0.25 },
-  { across: 0.3, altitude: 0.62, width: 260, minCover: 0.4 },
+  { across: 0.23, altitude: 0.27, width: 150, minCover: 0.1 },
+  { across: 0.72, altitude: 0.43, width: 220, minCover: 0.25 },
+  { across: 0.57, altitude: 0.68, width: 250, minCover: 0.4 },
   { across: 0.66, altitude: 0.16, width: 300, minCover: 0.5 },
   { across: 0.02, altitude: 0.42, width: 320, minCover: 0.6 },
 ];

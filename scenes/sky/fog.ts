@@ -29,7 +29,7 @@ export function drawFog(canvas: Canvas): void {
   canvas.addLayer({ opacities: [bindNumber("fogDensity")] }, () => {
     canvas.fill(
       createRect(view.x, top, view.width, STAGE_HEIGHT - top),
-      createVerticalGradient(top, STAGE_HEIGHT, createFadeStops(SLOTS.haze, [0, 0.42, 0.2, 0])),
+      createVerticalGradient(top, STAGE_HEIGHT, createFadeStops(SLOTS.haze, [0, 0.52, 0.24, 0])),
     );
     drawFogBank(canvas, horizonY + 30, 0.5);
     if (!canvas.isGlance) drawFogBank(canvas, horizonY + 115, 0.42);

@@ -1,3 +1,4 @@
+import { oklch } from "culori";
 import { describe, expect, test } from "vitest";
 import { getSamplePicture } from "@/dev/contactSheets/samples";
 import { getLayerState } from "@/scenes/layerState";
@@ -66,4 +67,23 @@ describe("the sun's glitter", () => {
   test("is gone under an overcast sky", () => {
     expect(isSlotVisible(SLOTS.glitter, { light: "golden", conditionCode: "Cloudy" })).toBe(false);
   });
+});
+
+describe("the sky by day", () => {
+  const measureChroma = (conditionCode) => {
+    const { palette } = getSamplePicture({
+      sceneId: "coastal",
+      crop: "phone",
+      light: "day",
+      conditionCode,
+    });
+    return oklch(palette[SLOTS.skyUpper]).c;
+  };
+
+  test.each(["MostlyCloudy", "Cloudy", "Drizzle", "Rain", "Snow"])(
+    "has under half of a clear sky's chroma in %s weather",
+    (conditionCode) => {
+      expect(measureChroma(conditionCode)).toBeLessThan(measureChroma("Clear") / 2);
+    },
+  );
 });
