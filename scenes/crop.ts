@@ -31,6 +31,9 @@ const MAX_SKY_BAND_WIDTH = 600;
 const SKY_BAND_MARGIN = 40;
 /** Keeps the sun and the moon out of the darker half of the sidebar scrim's fade. */
 const SIDEBAR_CLEARANCE = 130;
+// Beside a sidebar, these stage positions leave room for sunrise and sunset around the subject.
+const MAX_SIDEBAR_RIGHT = 620;
+const MIN_VIEW_RIGHT = 1255;
 
 function getViewBottom(subject: Rect, frame: Frame): number {
   return frame.detail === "glance" ? subject.y + subject.height : STAGE_HEIGHT;
@@ -62,18 +65,12 @@ function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): 
     header ? getHeightWithHeader(subject, frame, header) : 0,
   );
   const sidebarFraction = sidebar ? (sidebar.x + sidebar.width) / frame.width : 0;
-  // A wider view would reach the stage's left edge before the subject had cleared the sidebar.
-  const maxWidth = STAGE_WIDTH / (1 + sidebarFraction);
+  const maxWidth = clamp(MAX_SIDEBAR_RIGHT / sidebarFraction, MIN_VIEW_RIGHT, STAGE_WIDTH);
   const height = Math.min(preferredHeight, maxWidth / aspect);
   const width = height * aspect;
 
   const centeredX = subject.x + subject.width / 2 - (width * (1 + sidebarFraction)) / 2;
-  const x = sidebar
-    ? Math.max(
-        centeredX - SIDEBAR_CLEARANCE,
-        (STAGE_WIDTH + MIN_VIEW_WIDTH) / 2 + SKY_BAND_MARGIN - width,
-      )
-    : centeredX;
+  const x = sidebar ? Math.max(centeredX - SIDEBAR_CLEARANCE, MIN_VIEW_RIGHT - width) : centeredX;
   // A frame that is too wide for the stage loses foreground, not the top of the subject.
   const y = Math.min(bottom - height, subject.y - MIN_SKY_ABOVE_SUBJECT.glance);
   return { x: clamp(x, 0, STAGE_WIDTH - width), y, width, height };
