@@ -29,15 +29,18 @@ export async function exportApp(rootDirectory: string, outputDirectory: string, 
 }
 
 /**
- * Returns the directory of the dev entry's optimized web export: `WEB_EXPORT_DIR`, or else a
- * temporary one that child processes inherit. Builds the export unless the directory holds one.
+ * Returns the optimized web export of `rootDirectory`: the directory `name` in `WEB_EXPORT_DIR`, or
+ * else in a temporary one that child processes inherit. Builds the export unless it exists.
  */
-export async function prepareWebExport(): Promise<string> {
+export async function prepareWebExport(
+  name = "ebbsky-web",
+  rootDirectory = DEV_DIRECTORY,
+): Promise<string> {
   process.env.WEB_EXPORT_DIR ||= createTemporaryDirectory();
   // A subdirectory, because `expo export` deletes the contents of its output directory.
-  const directory = path.resolve(process.env.WEB_EXPORT_DIR, "ebbsky-web");
+  const directory = path.resolve(process.env.WEB_EXPORT_DIR, name);
   if (!existsSync(path.join(directory, "index.html"))) {
-    await exportApp(DEV_DIRECTORY, directory, ["--platform", "web"]);
+    await exportApp(rootDirectory, directory, ["--platform", "web"]);
   }
   return directory;
 }

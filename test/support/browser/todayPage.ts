@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 /** Locates an element of the active place's page; its neighbors are mounted too. */
 export function locateOnToday(page: Page, testId: string | RegExp) {
@@ -11,7 +11,9 @@ async function movePointerToScene(page: Page, xFraction: number, steps = 1) {
 }
 
 export async function waitUntilPagerSettled(page: Page) {
-  await expect.poll(async () => (await page.getByTestId("today-page").boundingBox()).x).toBe(0);
+  await page.waitForFunction(
+    () => document.querySelector('[data-testid="today-page"]').getBoundingClientRect().x === 0,
+  );
 }
 
 export async function swipeScene(page: Page, direction: "left" | "right") {
