@@ -1,13 +1,9 @@
 import { once } from "node:events";
-import { existsSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { DEV_DIRECTORY, spawnExpoCli } from "@/dev/launcher/expoCli";
 import { NOAA_ORIGIN, SERVER_ORIGIN } from "./origins";
-
-// Metro keeps its cache in TMPDIR and leaves the inlined EXPO_PUBLIC_* values out of its keys, so
-// test exports need a cache of their own: a shared one would put test origins in a real build.
-const METRO_CACHE_DIRECTORY = path.join(tmpdir(), "ebbsky-test-metro");
 
 /** Creates a directory that is deleted when this process exits. */
 export function createTemporaryDirectory(): string {
@@ -17,11 +13,14 @@ export function createTemporaryDirectory(): string {
 }
 
 /** Runs `expo export` with the test origins on the Expo root in `rootDirectory`. */
-export async function exportApp(rootDirectory: string, outputDirectory: string, args: string[]) {
-  mkdirSync(METRO_CACHE_DIRECTORY, { recursive: true });
+export async function exportApp(
+  rootDirectory: string,
+  outputDirectory: string,
+  args: string[],
+  serverUrl = SERVER_ORIGIN,
+) {
   const expo = spawnExpoCli(["export", "--output-dir", outputDirectory, ...args], rootDirectory, {
-    TMPDIR: METRO_CACHE_DIRECTORY,
-    EXPO_PUBLIC_SERVER_URL: SERVER_ORIGIN,
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
     EXPO_PUBLIC_NOAA_URL: NOAA_ORIGIN,
   });
   const [exitCode] = await once(expo, "exit");

@@ -1,0 +1,10 @@
+import { defineConfig } from "@playwright/test";
+import baseConfig from "../../playwright.config";
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: ".",
+  outputDir: `../../${baseConfig.outputDir}`,
+  globalSetup: undefined,
+  workers: 1,
+});
