@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useLocation } from "@/contexts/useLocation";
 import { AppPressable } from "./AppPressable";
 import { AppText } from "./AppText";
+import { ErrorMessage } from "./forms/ErrorMessage";
 import { Icon } from "./Icon";
 import { OpenSettingsButton } from "./OpenSettingsButton";
 import { scaleSize, SPACING } from "./theme";
@@ -28,9 +29,7 @@ export function LocationPrompt({ onGranted }: { onGranted?: () => void }) {
       </AppPressable>
       {hasRequested && permission !== "granted" && (
         <>
-          <AppText role="alert" variant="label">
-            Location access is off for Ebbsky.
-          </AppText>
+          <ErrorMessage message="Location access is off for Ebbsky." />
           <OpenSettingsButton />
         </>
       )}

@@ -4,6 +4,7 @@ import { useStorageStatus } from "@/contexts/useStorageStatus";
 import { AppText } from "./AppText";
 import { TextButton } from "./TextButton";
 import { COLORS, SPACING } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 
 const MESSAGES = {
   writeFailed: "Your latest changes aren’t saved yet. Free some space, then try again.",
@@ -16,6 +17,7 @@ const MESSAGES = {
 export function StorageNotice() {
   const { readError, hasWriteError, retrySave, dismissReadError } = useStorageStatus();
   const error = hasWriteError ? "writeFailed" : readError;
+  useAnnouncement(error && MESSAGES[error]);
   if (!error) return null;
 
   return (

@@ -1,13 +1,13 @@
 import errorIcon from "@iconify-icons/ic/baseline-error";
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { SPACING, TEXT_STYLES } from "../theme";
+import { useAnnouncement } from "../useAnnouncement";
 
 /** An inline error, which a screen reader announces when it appears. */
 export function ErrorMessage({ message }: { message: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={styles.row}>

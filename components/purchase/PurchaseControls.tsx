@@ -1,10 +1,10 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePreference } from "@/contexts/usePreferences";
 import { useLockedFeatures, useOffer, usePurchaseActions } from "@/contexts/usePurchase";
 import { AppText } from "../AppText";
 import { TextButton } from "../TextButton";
 import { SPACING } from "../theme";
+import { useAnnouncement } from "../useAnnouncement";
 import { ValueRow } from "../ValueRow";
 import {
   describeOutcome,
@@ -20,11 +20,7 @@ export function PurchaseControls() {
   const { offer, retryOffer } = useOffer();
   const { outcome, isInProgress, buyUnlock, restorePurchase } = usePurchaseActions();
   const outcomeText = outcome && describeOutcome(outcome, isPurchased);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (outcomeText && !isInProgress) AccessibilityInfo.announceForAccessibility(outcomeText);
-  }, [outcomeText, isInProgress]);
+  useAnnouncement(isInProgress ? null : outcomeText);
 
   function getStatusText(): string | null {
     if (isInProgress) return "Waiting for the store…";

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import type { PlaceSearch } from "@/contexts/usePlaceSearch";
 import { AppText } from "../AppText";
 import { TextButton } from "../TextButton";
+import { SearchNotice } from "./SearchNotice";
 
 /** Explains why there are no results. Top-aligned, so that the keyboard does not cover it. */
 export function SearchStatus({ search }: { search: PlaceSearch }) {
@@ -12,20 +12,21 @@ export function SearchStatus({ search }: { search: PlaceSearch }) {
       return <AppText color="secondaryText">Searching…</AppText>;
     case "failed":
       return (
-        <View aria-live="polite">
-          <AppText variant="title">Search needs a connection</AppText>
-          <AppText color="secondaryText">It continues as soon as you’re back online.</AppText>
+        <SearchNotice
+          title="Search needs a connection"
+          description="It continues as soon as you’re back online."
+        >
           {search.retry && (
             <TextButton variant="heading" color="accent" label="Try again" onPress={search.retry} />
           )}
-        </View>
+        </SearchNotice>
       );
     case "done":
       return (
-        <View aria-live="polite">
-          <AppText variant="title">No places match “{search.query}”</AppText>
-          <AppText color="secondaryText">Check the spelling, or try a larger town nearby.</AppText>
-        </View>
+        <SearchNotice
+          title={`No places match “${search.query}”`}
+          description="Check the spelling, or try a larger town nearby."
+        />
       );
   }
 }
