@@ -35,6 +35,8 @@ export default function RootLayout() {
             name="ambient"
             options={{ animation: "fade", autoHideHomeIndicator: true, navigationBarHidden: true }}
           />
+          {/* From iOS 26 a swipe anywhere goes back, which would take over the slider's drag. */}
+          <Stack.Screen name="settings/brightness" options={{ fullScreenGestureEnabled: false }} />
         </Stack>
       )}
     </View>

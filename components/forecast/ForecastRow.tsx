@@ -20,14 +20,17 @@ interface ForecastRowProps {
 }
 
 const DATE_COLUMN_WIDTH = scaleSize(66);
+// Above this scale, the condition needs the whole width.
+const MAX_INLINE_FONT_SCALE = 1.2;
 
 export function ForecastRow({ place, day, fullRange, now }: ForecastRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE;
   const labels = getForecastLabels(place, day, now, useFormatOptions(place));
   const condition = getCondition(day.conditionCode);
 
   return (
-    <View accessible role="listitem" aria-label={labels.summary} style={styles.row}>
+    <View accessible role="listitem" aria-label={labels.summary} style={!isStacked && styles.row}>
       <View style={[styles.date, { width: DATE_COLUMN_WIDTH * fontScale }]}>
         <AppText variant="heading">{labels.weekday}</AppText>
         <AppText variant="caption" color="secondaryText">
@@ -35,9 +38,9 @@ export function ForecastRow({ place, day, fullRange, now }: ForecastRowProps) {
         </AppText>
       </View>
       <View style={styles.details}>
-        <View style={styles.line}>
+        <View style={[styles.line, isStacked && styles.wrappedLine]}>
           <Icon source={getConditionIcon(condition.kind, true)} size={scaleSize(30)} />
-          <AppText variant="heading" style={styles.condition}>
+          <AppText variant="heading" style={[styles.condition, isStacked && styles.wideCondition]}>
             {condition.label}
           </AppText>
           <Icon source={umbrellaIcon} size={scaleSize(20)} color="secondaryText" />
@@ -68,6 +71,8 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   condition: { flex: 1, marginLeft: SPACING.xs },
+  wrappedLine: { flexWrap: "wrap" },
+  wideCondition: { minWidth: "85%" },
   low: { minWidth: scaleSize(50) },
   high: { minWidth: scaleSize(54), textAlign: "right" },
   sunTimes: {

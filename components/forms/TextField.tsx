@@ -1,5 +1,6 @@
 import { Input, InputField } from "@gluestack-ui/themed";
 import { View, type TextInputProps } from "react-native";
+import { MAX_FONT_SCALE } from "../AppText";
 import { COLORS, FONT_FAMILY, MIN_TOUCH_SIZE, TEXT_STYLES } from "../theme";
 import { ErrorMessage } from "./ErrorMessage";
 import { FieldLabel } from "./FieldLabel";
@@ -26,6 +27,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
           minWidth={0}
           fontFamily={FONT_FAMILY}
           fontSize={TEXT_STYLES.title.fontSize}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
         />
       </Input>
