@@ -1,7 +1,7 @@
 import { RefreshControl } from "react-native";
 import { WEATHER_UNAVAILABLE_TEXT } from "@/almanac/labels";
 import type { Place } from "@/almanac/places/place";
-import { getForecastDays } from "@/almanac/weather/weatherState";
+import { getForecastDays, isReportStale } from "@/almanac/weather/weatherState";
 import { useManualRefresh } from "@/contexts/useManualRefresh";
 import { useNow } from "@/contexts/useNow";
 import { useIsWeatherUnreachable, useReports } from "@/contexts/useReports";
@@ -21,6 +21,14 @@ export function ForecastScreen({ place }: { place: Place }) {
   function renderContent() {
     if (report && days.length > 0) {
       return <ForecastList place={place} report={report} days={days} now={now} />;
+    }
+    if (report && !isReportStale(report, now)) {
+      return (
+        <EmptyState
+          title="No forecast for this date"
+          description="Check the date on this device."
+        />
+      );
     }
     if (!isUnreachable) return <EmptyState title="Loading the forecast…" />;
     return (

@@ -1,6 +1,6 @@
 import { CURRENT_LOCATION_ID } from "@/almanac/places/placeRules";
 import { getLocationKey } from "@/services/store/selectors";
-import { MINUTE_MS } from "@/utils/time";
+import { DAY_MS, MINUTE_MS } from "@/utils/time";
 import { openTab, pressButton } from "../support/browser/controls";
 import { readPublishedDocument } from "../support/browser/glanceDocument";
 import { SERVER_ORIGIN } from "../support/browser/origins";
@@ -173,4 +173,11 @@ test.describe("a change of the device's zone", () => {
 
     await expect(locateOnToday(page, "clock")).toHaveText(/^8:0[1-9] PMThu, Jan 7$/);
   });
+});
+
+test("with the device's date a month ahead, Forecast names the cause", async ({ page, app }) => {
+  await page.clock.setSystemTime(START_TIME + 30 * DAY_MS);
+  await app.open("/forecast", { places: [DENVER] });
+
+  await expect(page.getByText("Check the date on this device.")).toBeVisible();
 });
