@@ -8,6 +8,7 @@ import { AppText } from "../AppText";
 import { getConditionIcon } from "../conditionIcons";
 import { Icon } from "../Icon";
 import { scaleSize, SPACING } from "../theme";
+import { useIsTextLarge } from "../useIsTextLarge";
 import { getForecastLabels } from "./forecastLabels";
 import { TemperatureBar, type TemperatureRange } from "./TemperatureBar";
 
@@ -20,12 +21,10 @@ interface ForecastRowProps {
 }
 
 const DATE_COLUMN_WIDTH = scaleSize(66);
-// Above this scale, the condition needs the whole width.
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 export function ForecastRow({ place, day, fullRange, now }: ForecastRowProps) {
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const labels = getForecastLabels(place, day, now, useFormatOptions(place));
   const condition = getCondition(day.conditionCode);
 

@@ -4,6 +4,7 @@ import { useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../AppText";
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from "../theme";
+import { useIsTextLarge } from "../useIsTextLarge";
 import { FieldLabel } from "./FieldLabel";
 
 export interface RadioOption<Value> {
@@ -24,6 +25,7 @@ interface RadioFieldProps<Value> {
 
 export function RadioField<Value>(props: RadioFieldProps<Value>) {
   const { label, options, value, isCompact = false } = props;
+  const isTextLarge = useIsTextLarge();
   const selectedIndex = options.findIndex((option) => option.value === value);
 
   // A gluestack radio keeps its change handler until its own checked state changes.
@@ -43,7 +45,7 @@ export function RadioField<Value>(props: RadioFieldProps<Value>) {
     <View>
       <FieldLabel label={label} />
       <RadioGroup aria-label={label} value={String(selectedIndex)} onChange={handleChange}>
-        <View style={isCompact && styles.columns}>
+        <View style={isCompact && !isTextLarge && styles.columns}>
           {options.map((option, index) => (
             <Radio
               key={index}

@@ -22,6 +22,10 @@ export function PrivacyScreen() {
         text="The number of each linked station goes directly to NOAA."
       />
       <TextSection
+        title="The weather provider’s logo"
+        text="It loads directly from the provider, with nothing about your places."
+      />
+      <TextSection
         title="Purchases and crash reports"
         text="Your app store handles the purchase. Your device sends crash reports only if you allow that in its settings."
       />
