@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { describeMoon, describeSunTimes } from "@/almanac/labels";
 import type { Moment } from "@/almanac/moment";
@@ -20,7 +21,7 @@ interface OverlayProps {
   layout: OverlayLayout;
 }
 
-export function Overlay({ place, moment, layout }: OverlayProps) {
+export const Overlay = memo(function Overlay({ place, moment, layout }: OverlayProps) {
   const { region, alignment, temperatureHeight } = layout;
   const options = useFormatOptions(place);
   const { instant } = moment;
@@ -51,7 +52,7 @@ export function Overlay({ place, moment, layout }: OverlayProps) {
       <TideLine place={place} moment={moment} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", gap: 1 },

@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo, use, useMemo } from "react";
 import { View } from "react-native";
 import { getForecastMoment, getMoment } from "@/almanac/moment";
 import type { Place } from "@/almanac/places/place";
@@ -7,6 +7,7 @@ import { useReports, useSceneId } from "@/contexts/useReports";
 import { Scene } from "../scene/Scene";
 import type { Size } from "../useLayoutSize";
 import { FooterScrim } from "./FooterScrim";
+import { LookAheadContext } from "./LookAheadProvider";
 import { Overlay } from "./Overlay";
 import type { OverlayLayout } from "./overlayLayout";
 
@@ -14,13 +15,14 @@ interface PlacePageProps {
   place: Place;
   size: Size;
   layout: OverlayLayout;
-  lookAheadInstant: number | null;
+  isActive: boolean;
   isAnimated: boolean;
   isOverlayShown: boolean;
 }
 
 export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
-  const { place, size, layout, lookAheadInstant, isAnimated, isOverlayShown } = props;
+  const { place, size, layout, isActive, isAnimated, isOverlayShown } = props;
+  const lookAheadInstant = isActive ? use(LookAheadContext).instant : null;
   const now = useNow();
   const reports = useReports(place);
   const sceneId = useSceneId(place);

@@ -1,3 +1,4 @@
+import { use } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Place } from "@/almanac/places/place";
@@ -7,32 +8,28 @@ import { AttributionLink } from "../AttributionLink";
 import { MAX_COLUMN_WIDTH, SPACING } from "../theme";
 import { Badge } from "./Badge";
 import { GestureHint } from "./GestureHint";
+import { LookAheadContext } from "./LookAheadProvider";
 import { LookAheadStrip } from "./LookAheadStrip";
 import { useDataAgeLabel } from "./useDataAgeLabel";
 
-interface TodayFooterProps {
-  place: Place;
-  lookAheadInstant: number | null;
-  onLookAhead: (instant: number | null) => void;
-}
-
-export function TodayFooter({ place, lookAheadInstant, onLookAhead }: TodayFooterProps) {
+export function TodayFooter({ place }: { place: Place }) {
+  const { instant, setInstant } = use(LookAheadContext);
   const { weather } = useReports(place);
   const dataAgeLabel = useDataAgeLabel(place);
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {lookAheadInstant === null ? (
+      {instant === null ? (
         <GestureHint />
       ) : (
-        <AppPressable onPress={() => onLookAhead(null)}>
+        <AppPressable onPress={() => setInstant(null)}>
           <Badge text="Forecast · Back to now" />
         </AppPressable>
       )}
       {dataAgeLabel !== null && <Badge testID="data-age" text={dataAgeLabel} />}
       <View testID="footer-controls" style={styles.controls}>
-        <LookAheadStrip place={place} instant={lookAheadInstant} onChange={onLookAhead} />
+        <LookAheadStrip place={place} instant={instant} onChange={setInstant} />
         {weather && <AttributionLink attribution={weather.attribution} color="text" isStacked />}
       </View>
     </View>

@@ -8,12 +8,12 @@ import { usePlaceActions, usePlaces } from "@/contexts/usePlaces";
 import { useUpdatePreferences } from "@/contexts/usePreferences";
 import { TAB_BAR_HEIGHT } from "../TabBar";
 import { useLayoutSize } from "../useLayoutSize";
+import { LookAheadProvider } from "./LookAheadProvider";
 import { getOverlayLayout } from "./overlayLayout";
 import { PageIndicator } from "./PageIndicator";
 import { PlacePage } from "./PlacePage";
 import { PlacePager } from "./PlacePager";
 import { TodayFooter } from "./TodayFooter";
-import { useLookAhead } from "./useLookAhead";
 
 export function TodayScreen({ activePlace }: { activePlace: Place }) {
   const places = usePlaces();
@@ -21,7 +21,6 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
   const updatePreferences = useUpdatePreferences();
   const isVisible = useIsScreenVisible();
   const [isOverlayShown, setIsOverlayShown] = useState(true);
-  const { lookAheadInstant, setLookAheadInstant } = useLookAhead(isVisible);
 
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -35,11 +34,6 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
   );
   const activeIndex = places.indexOf(activePlace);
 
-  function handleSelect(place: Place) {
-    setLookAheadInstant(null);
-    setActivePlace(place.id);
-  }
-
   function handleTap() {
     updatePreferences({ gestureHintDismissed: true });
     setIsOverlayShown((isShown) => !isShown);
@@ -52,35 +46,33 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
 
   return (
     <View style={styles.screen} onLayout={handleLayout}>
-      <PlacePager
-        places={places}
-        activeIndex={activeIndex}
-        pageWidth={size.width}
-        tapLabel={isOverlayShown ? "Hide details" : "Show details"}
-        onSelect={handleSelect}
-        onTap={handleTap}
-        onLongPress={handleLongPress}
-        renderPage={(place, isSettled) => (
-          <PlacePage
-            place={place}
-            size={size}
-            layout={layout}
-            lookAheadInstant={place === activePlace ? lookAheadInstant : null}
-            isAnimated={isSettled && isVisible}
-            isOverlayShown={isOverlayShown}
-          />
+      <LookAheadProvider placeId={activePlace.id} isScreenVisible={isVisible}>
+        <PlacePager
+          places={places}
+          activeIndex={activeIndex}
+          pageWidth={size.width}
+          tapLabel={isOverlayShown ? "Hide details" : "Show details"}
+          onSelect={(place) => setActivePlace(place.id)}
+          onTap={handleTap}
+          onLongPress={handleLongPress}
+          renderPage={(place, isSettled) => (
+            <PlacePage
+              place={place}
+              size={size}
+              layout={layout}
+              isActive={place === activePlace}
+              isAnimated={isSettled && isVisible}
+              isOverlayShown={isOverlayShown}
+            />
+          )}
+        />
+        {isOverlayShown && (
+          <>
+            <PageIndicator activeIndex={activeIndex} pageCount={places.length} layout={layout} />
+            <TodayFooter place={activePlace} />
+          </>
         )}
-      />
-      {isOverlayShown && (
-        <>
-          <PageIndicator activeIndex={activeIndex} pageCount={places.length} layout={layout} />
-          <TodayFooter
-            place={activePlace}
-            lookAheadInstant={lookAheadInstant}
-            onLookAhead={setLookAheadInstant}
-          />
-        </>
-      )}
+      </LookAheadProvider>
     </View>
   );
 }
