@@ -24,7 +24,7 @@ export async function startServer({
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot({ ...dependencies, logger }),
     new FastifyAdapter({ trustProxy: config.trustedProxies }),
-    // Nest's own error log can contain request URLs; ErrorFilter logs in its place.
+    // Nest's own error log can contain request URLs; ErrorFilter logs instead.
     { logger: false, abortOnError: false },
   );
   app.enableCors({

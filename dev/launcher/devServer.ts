@@ -2,6 +2,7 @@ import { parseConfig } from "@/server/config";
 import type { PlaceIndex } from "@/server/places/placeIndex";
 import { startServer, type RunningServer, type ServerOptions } from "@/server/startServer";
 import type { Providers } from "../providers/providers";
+import { buildWeatherKitEnvironment } from "../providers/weatherKitEnvironment";
 
 /** Starts the real server with the stand-in's WeatherKit address, key and clock. */
 export function startDevServer(
@@ -10,14 +11,6 @@ export function startDevServer(
   environment: Record<string, string>,
   logger?: ServerOptions["logger"],
 ): Promise<RunningServer> {
-  const { teamId, serviceId, keyId, privateKey } = providers.credentials;
-  const config = parseConfig({
-    WEATHERKIT_BASE_URL: providers.url,
-    WEATHERKIT_TEAM_ID: teamId,
-    WEATHERKIT_SERVICE_ID: serviceId,
-    WEATHERKIT_KEY_ID: keyId,
-    WEATHERKIT_PRIVATE_KEY: privateKey,
-    ...environment,
-  });
+  const config = parseConfig({ ...buildWeatherKitEnvironment(providers), ...environment });
   return startServer({ config, placeIndex, getNow: providers.getNow, logger });
 }

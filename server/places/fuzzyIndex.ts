@@ -4,7 +4,7 @@ import SearchableMap from "minisearch/SearchableMap";
 export class FuzzyIndex {
   private readonly treesByInitial = new Map<string, SearchableMap<true>>();
 
-  add(keys: string[]): void {
+  addKeys(keys: string[]): void {
     for (const key of keys) {
       const tree = this.getTree(key) ?? new SearchableMap<true>();
       this.treesByInitial.set(key.charAt(0), tree.set(key, true));
@@ -24,7 +24,7 @@ export class FuzzyIndex {
     return matches;
   }
 
-  /** Assumes that the first character is right: searching every tree takes several milliseconds. */
+  /** Assumes that the first character matches: searching every tree takes several milliseconds. */
   findWithinTwoEdits(key: string): string[] {
     return [...(this.getTree(key)?.fuzzyGet(key, 2).keys() ?? [])];
   }

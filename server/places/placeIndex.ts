@@ -36,28 +36,28 @@ function addTown(index: SearchIndex, town: Town): void {
   const words = splitWords(town.name);
   const keys = getSearchKeys(words);
   index.towns.push(town);
-  index.names.add(keys, town);
+  index.names.addKeys(keys, town);
   if (town.population >= MIN_POPULATION_FOR_SPELLINGS || town.region.countryCode === "US") {
-    index.spellings.add(keys);
+    index.spellings.addKeys(keys);
   }
   if (town.population >= MIN_POPULATION_FOR_TRAILING_WORDS) {
     for (let start = 1; start < words.length; start++) {
-      index.alternateNames.add(getSearchKeys(words.slice(start)), town);
+      index.alternateNames.addKeys(getSearchKeys(words.slice(start)), town);
     }
   }
 }
 
 function addAlternateNames(index: SearchIndex, town: Town, alternateNames: string[]): void {
   for (const alternateName of alternateNames) {
-    // Lowercase entries are machine transliterations ("twkyw"), which nobody types.
+    // Lowercase entries are machine transliterations ("twkyw"), which are never queries.
     if (/^[a-z]/.test(alternateName)) continue;
-    index.alternateNames.add(getSearchKeys(splitWords(alternateName)), town);
+    index.alternateNames.addKeys(getSearchKeys(splitWords(alternateName)), town);
   }
   // Initials in common use ("NYC", "LA") rank as the name itself.
   const initials = splitWords(town.name)
     .map((word) => word[0])
     .join("");
-  if (alternateNames.includes(initials.toUpperCase())) index.names.add([initials], town);
+  if (alternateNames.includes(initials.toUpperCase())) index.names.addKeys([initials], town);
 }
 
 function addCity(index: SearchIndex, row: CityRow): void {
@@ -75,7 +75,7 @@ function addCity(index: SearchIndex, row: CityRow): void {
     isNeighborhood: featureCode === NEIGHBORHOOD_FEATURE_CODE,
   };
   addTown(index, town);
-  if (asciiName !== name) index.names.add(getSearchKeys(splitWords(asciiName)), town);
+  if (asciiName !== name) index.names.addKeys(getSearchKeys(splitWords(asciiName)), town);
   if (town.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES) {
     addAlternateNames(index, town, alternateNames.split(","));
   }
@@ -85,11 +85,11 @@ function addCity(index: SearchIndex, row: CityRow): void {
 function addPostalTown(index: SearchIndex, postalTown: PostalTown): void {
   const { name, lat, lon, stateCode, countyCode } = postalTown;
   const region = index.regions.getRegion("US", stateCode);
-  const namesakes = getSearchKeys(splitWords(name)).flatMap((key) => [
+  const sameNameTowns = getSearchKeys(splitWords(name)).flatMap((key) => [
     ...index.names.findExact(key),
     ...index.alternateNames.findExact(key),
   ]);
-  if (namesakes.some((namesake) => namesake.region === region)) return;
+  if (sameNameTowns.some((town) => town.region === region)) return;
 
   const population = MIN_POPULATION;
   addTown(index, { name, lat, lon, region, countyCode, population, isNeighborhood: false });

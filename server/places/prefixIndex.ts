@@ -5,7 +5,7 @@ export class PrefixIndex<Value> {
   private readonly bucketsByPrefix = new Map<string, Map<string, Value[]>>();
 
   /** A repeated key is ignored as long as the calls for one `value` are consecutive. */
-  add(keys: string[], value: Value): void {
+  addKeys(keys: string[], value: Value): void {
     for (const key of keys) {
       let bucket = this.getBucket(key);
       if (!bucket) {

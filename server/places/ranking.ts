@@ -5,7 +5,7 @@ import type { Town } from "./town";
 interface RankedTown {
   town: Town;
   score: number;
-  /** Equal for two towns whose result rows would read the same. */
+  /** Equal for two towns whose result rows would have the same text. */
   displayKey: string;
 }
 
@@ -13,7 +13,7 @@ function getDisplayKey({ name, region }: Town): string {
   return `${getSearchKeys(splitWords(name)).at(-1)},${region.name},${region.countryCode}`;
 }
 
-/** The five highest-scoring towns so far. Of towns that read the same, it keeps the best. */
+/** The five highest-scoring towns so far. It keeps one town per `displayKey`. */
 export class Ranking {
   private entries: RankedTown[] = [];
   private minScore = -Infinity;
@@ -30,7 +30,7 @@ export class Ranking {
     return this.entries.length === MAX_SEARCH_RESULT_COUNT;
   }
 
-  add(town: Town, score: number): void {
+  addTown(town: Town, score: number): void {
     const lastScore = this.entries[MAX_SEARCH_RESULT_COUNT - 1]?.score ?? -Infinity;
     if (score <= lastScore || score <= this.minScore) return;
 

@@ -90,6 +90,6 @@ export class RegionIndex {
     const combinedKeys = regionKeys.flatMap((regionKey) =>
       countryKeys.map((countryKey) => regionKey + countryKey),
     );
-    this.qualifiers.add([...regionKeys, ...countryKeys, ...combinedKeys], region);
+    this.qualifiers.addKeys([...regionKeys, ...countryKeys, ...combinedKeys], region);
   }
 }

@@ -32,11 +32,11 @@ function rankTowns(
   for (const town of towns) {
     const score = Math.log10(town.population) + weight;
     if (!qualifier) {
-      ranking.add(town, score);
+      ranking.addTown(town, score);
     } else if (qualifier.preferredRegions.has(town.region)) {
-      ranking.add(town, score + WEIGHTS.preferredQualifier);
+      ranking.addTown(town, score + WEIGHTS.preferredQualifier);
     } else if (qualifier.regions.has(town.region)) {
-      ranking.add(town, score + WEIGHTS.otherQualifier);
+      ranking.addTown(town, score + WEIGHTS.otherQualifier);
     }
   }
 }

@@ -1,5 +1,4 @@
 import { describe, expect, it } from "vitest";
-import type { PlaceIndex } from "@/server/places/placeIndex";
 import { startTestServer } from "./support/testServer";
 
 describe("CORS", () => {
@@ -21,11 +20,11 @@ describe("CORS", () => {
 });
 
 describe("an unexpected error", () => {
-  const placeIndex = new Proxy({} as PlaceIndex, {
-    get(_target, property) {
-      if (property === "regions") throw new TypeError("Cannot search for\nOcracoke");
+  const placeIndex = {
+    get regions() {
+      throw new TypeError("Cannot search for\nOcracoke");
     },
-  });
+  };
 
   it("returns a generic 500", async () => {
     const { client } = await startTestServer({ placeIndex });

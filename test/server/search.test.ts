@@ -12,7 +12,7 @@ beforeAll(async () => {
   placeIndex = await loadPlaceIndex();
 });
 
-function searchLabels(query: string) {
+function listResultLabels(query: string) {
   return searchTowns(placeIndex, query).map(
     ({ name, region }) => `${name}, ${region.name}, ${region.countryCode}`,
   );
@@ -111,33 +111,34 @@ const EXPECTED_FIRST_RESULTS = {
 
 describe.each(Object.entries(EXPECTED_FIRST_RESULTS))("%s", (_kind, expectedByQuery) => {
   it.each(Object.entries(expectedByQuery))("%j finds %s first", (query, expectedLabel) => {
-    expect(searchLabels(query)[0]).toMatch(new RegExp(`^${expectedLabel}(,|$)`));
+    expect(listResultLabels(query)[0]).toMatch(new RegExp(`^${expectedLabel}(,|$)`));
   });
 });
 
 describe("result list", () => {
   it("has at most five rows", () => {
-    expect(searchLabels("springfield")).toHaveLength(5);
+    expect(listResultLabels("springfield")).toHaveLength(5);
   });
 
   it("is not padded with approximate matches", () => {
-    expect(searchLabels("tromso")).toHaveLength(1);
+    expect(listResultLabels("tromso")).toHaveLength(1);
   });
 
   it("offers a large city one edit away from a tiny town's name", () => {
-    expect(searchLabels("huston")).toContain("Houston, Texas, US");
+    expect(listResultLabels("huston")).toContain("Houston, Texas, US");
   });
 
-  it("has no two rows that read the same, for any name that a region repeats", () => {
+  it("has no duplicate rows for any name that a region repeats", () => {
     const seenLabels = new Set();
     const repeatedLabels = new Set<string>();
     for (const { name, region } of placeIndex.towns) {
       const label = `${name}, ${region.name}`;
-      (seenLabels.has(label) ? repeatedLabels : seenLabels).add(label);
+      if (seenLabels.has(label)) repeatedLabels.add(label);
+      seenLabels.add(label);
     }
     expect(repeatedLabels.size).toBeGreaterThan(0);
     for (const query of repeatedLabels) {
-      const labels = searchLabels(query);
+      const labels = listResultLabels(query);
       expect(labels).toEqual([...new Set(labels)]);
     }
   });
@@ -145,7 +146,7 @@ describe("result list", () => {
   it.each(["🌊🌊", "...", ",,,", "%$#", "\0\0", "a.", "zzzzqqqq", "a ".repeat(50)])(
     "is empty for %j",
     (query) => {
-      expect(searchLabels(query)).toEqual([]);
+      expect(listResultLabels(query)).toEqual([]);
     },
   );
 

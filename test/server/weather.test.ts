@@ -57,7 +57,7 @@ describe("GET /v1/weather", () => {
 });
 
 describe("weather cache", () => {
-  it("shares an entry among coordinates that round alike", async () => {
+  it("shares an entry among coordinates that round to the same values", async () => {
     const { client, getWeatherCallCount } = await startTestServer();
     await client.get("/v1/weather?lat=44.6368&lon=-124.0535");
     await client.get("/v1/weather?lat=44.64&lon=-124.050");

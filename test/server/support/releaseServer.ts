@@ -1,12 +1,12 @@
 import { execFileSync, execSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
+import { PROJECT_DIRECTORY } from "@/dev/launcher/expoCli";
 
-const ROOT_DIRECTORY = path.resolve(__dirname, "../../..");
-export const SERVER_BUNDLE_PATH = path.join(ROOT_DIRECTORY, "server/dist/main.js");
+export const SERVER_BUNDLE_PATH = path.join(PROJECT_DIRECTORY, "server/dist/main.js");
 
 export function buildReleaseServer(): void {
-  execSync("npm run server:build", { cwd: ROOT_DIRECTORY, stdio: "pipe" });
+  execSync("npm run server:build", { cwd: PROJECT_DIRECTORY, stdio: "pipe" });
 }
 
 /** Runs the built server in a child process that has no variables but those of `environment`. */

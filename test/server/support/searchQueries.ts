@@ -1,7 +1,7 @@
 import { createRandom } from "@/scenes/kit/random";
 import type { Town } from "@/server/places/town";
 
-export interface SearchQuery {
+interface SearchQuery {
   text: string;
   /** The town from which `text` was derived. */
   town: Town;
