@@ -1,6 +1,6 @@
 // The layout tree that SwiftUI draws on the device and React Native draws in previews.
-// Sizing follows SwiftUI: text and symbols hug their content; a spacer (along its stack's axis),
-// gauge, graph, drawing and gradient expand unless `width` or `height` fixes them; a stack
+// Sizing follows SwiftUI: text and symbols have their intrinsic size; a spacer (along its stack's
+// axis), gauge, graph, drawing and gradient expand unless `width` or `height` fixes them; a stack
 // expands along each axis on which a child does.
 
 /** Text with value names in braces: "{temperature} {condition}". An absent value hides the node. */

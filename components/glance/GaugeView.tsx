@@ -1,6 +1,6 @@
 import Svg, { Circle, G } from "react-native-svg";
-import type { GaugeNode } from "@/glance/layout";
 import type { Size } from "@/components/useLayoutSize";
+import type { GaugeNode } from "@/glance/layout";
 
 const ARC_FRACTION = 270 / 360;
 // Clockwise from 3 o'clock, where an SVG circle's stroke starts.

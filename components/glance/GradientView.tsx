@@ -1,7 +1,7 @@
 import { useId } from "react";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import type { HexColor } from "@/glance/layout";
 import type { Size } from "@/components/useLayoutSize";
+import type { HexColor } from "@/glance/layout";
 
 export function GradientView({ colors, width, height }: Size & { colors: HexColor[] }) {
   const gradientId = useId();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import type { GlanceAction, ResolvedLayout } from "@/glance/layout";
 import type { Size } from "@/components/useLayoutSize";
+import type { GlanceAction, ResolvedLayout } from "@/glance/layout";
 import { NodeLayers } from "./NodeView";
 
 interface LayoutViewProps extends Size {

@@ -1,9 +1,9 @@
 import { use, useId } from "react";
 import { StyleSheet, Text } from "react-native";
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+import type { Size } from "@/components/useLayoutSize";
 import type { GraphNode, Plot } from "@/glance/layout";
 import { FontStylesContext } from "./FontStylesContext";
-import type { Size } from "@/components/useLayoutSize";
 
 // The size of a tick label's box, as multiples of its font size.
 const TICK_HEIGHT_RATIO = 1.3;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { WidgetConfig, WidgetFamily } from "@/almanac/widgetConfig";
+import type { Size } from "@/components/useLayoutSize";
 import { useGlancePreview } from "@/contexts/useGlancePreview";
 import { useNow } from "@/contexts/useNow";
 import { toSelection } from "@/glance/builder/buildWidget";
@@ -8,8 +9,7 @@ import type { ResolvedLayout } from "@/glance/layout";
 import { LAYOUTS } from "@/glance/layouts/catalog";
 import { resolveLayout } from "@/glance/reader/resolveLayout";
 import { LayoutView } from "./LayoutView";
-import type { Size } from "@/components/useLayoutSize";
-import { arrangeInline, tintLayout } from "./systemRendering";
+import { arrangeInlineLayout, tintLayout } from "./systemRendering";
 
 // In points, on a 390 pt wide iPhone.
 const WIDGET_FRAMES: Record<WidgetFamily, Size & { cornerRadius: number }> = {
@@ -23,7 +23,7 @@ const WIDGET_FRAMES: Record<WidgetFamily, Size & { cornerRadius: number }> = {
 };
 
 function applySystemRendering(layout: ResolvedLayout, family: WidgetFamily): ResolvedLayout {
-  if (family === "lockInline") return arrangeInline(layout);
+  if (family === "lockInline") return arrangeInlineLayout(layout);
   return family === "lockRect" || family === "lockCircle" ? tintLayout(layout) : layout;
 }
 

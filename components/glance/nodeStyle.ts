@@ -4,7 +4,7 @@ import type { Alignment, ResolvedNode } from "@/glance/layout";
 
 export type Axis = "width" | "height";
 
-export const FLEX_ALIGNMENTS: Record<Alignment, FlexAlignType> = {
+const FLEX_ALIGNMENTS: Record<Alignment, FlexAlignType> = {
   start: "flex-start",
   center: "center",
   end: "flex-end",

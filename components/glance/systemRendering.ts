@@ -22,6 +22,6 @@ export function tintLayout(layout: ResolvedLayout, accentColor = WHITE): Resolve
 }
 
 /** Puts the symbol and the text of an inline family side by side. */
-export function arrangeInline(layout: ResolvedLayout): ResolvedLayout {
+export function arrangeInlineLayout(layout: ResolvedLayout): ResolvedLayout {
   return { ...layout, content: [{ kind: "hstack", spacing: 3, children: layout.content }] };
 }

@@ -83,18 +83,18 @@ export async function buildTideCurve(context: BuildContext): Promise<GlanceTide 
 
   const { heightUnit } = context.formatOptions;
   const divisor = HEIGHT_DIVISORS[heightUnit];
-  const toHeight = (heightM: number) =>
+  const toDisplayHeight = (heightM: number) =>
     Math.round(convertHeight(heightM, heightUnit) * divisor) / divisor;
   const stride = STRIDES.find((candidate) => isStrideAccurate(heightsM, candidate)) ?? 1;
-  const heights = heightsM.filter((_, index) => index % stride === 0).map(toHeight);
+  const heights = heightsM.filter((_, index) => index % stride === 0).map(toDisplayHeight);
   const minM = Math.min(...heightsM);
   const maxM = Math.max(...heightsM);
   const marginM = Math.max((maxM - minM) * RANGE_MARGIN_FRACTION, MIN_RANGE_MARGIN_M);
   const stepMinutes = stride * SAMPLE_STEP_MINUTES;
   return {
     heights: encodeNumberTrack(heights, { startMinute, stepMinutes, divisor }),
-    minHeight: toHeight(minM - marginM),
-    maxHeight: toHeight(maxM + marginM),
+    minHeight: toDisplayHeight(minM - marginM),
+    maxHeight: toDisplayHeight(maxM + marginM),
     nights: listNightMinutes(context),
     ticks: await listTicks(context),
   };

@@ -38,11 +38,11 @@ export async function buildTideTrack(context: BuildContext): Promise<SpanTrack> 
   }
 
   // The direction also changes between two extremes of one type.
-  const turnTimes = await findChangeTimes(
+  const directionChangeTimes = await findChangeTimes(
     context,
     (instant) => tides && getTideState(tides, instant)?.isRising,
   );
   const extremeTimes = tides?.extremes.map(({ time }) => time) ?? [];
-  const changeTimes = [...context.dayStartTimes, ...extremeTimes, ...turnTimes];
+  const changeTimes = [...context.dayStartTimes, ...extremeTimes, ...directionChangeTimes];
   return buildSpanTrack(context, { changeTimes, getValues, isInTimeline: true });
 }

@@ -10,7 +10,7 @@ export function createSystemText(text: Template, options: NodeOptions = {}): Lay
   return createText(text, SYSTEM_TEXT_SIZE, { when: "ready", ...options });
 }
 
-export function createCircular(content: LayoutNode): Layout {
+export function createCircularLayout(content: LayoutNode): Layout {
   return {
     width: 42,
     height: 42,
@@ -21,7 +21,7 @@ export function createCircular(content: LayoutNode): Layout {
 }
 
 /** Exactly one of `labels` must be visible: WidgetKit curves a single text along the bezel. */
-export function createCorner(center: LayoutNode, labels: LayoutNode[]): Layout {
+export function createCornerLayout(center: LayoutNode, labels: LayoutNode[]): Layout {
   return {
     width: 32,
     height: 32,
@@ -32,7 +32,7 @@ export function createCorner(center: LayoutNode, labels: LayoutNode[]): Layout {
 }
 
 /** WidgetKit displays at most one symbol and exactly one text, so `nodes` holds no stack. */
-export function createInline(nodes: LayoutNode[]): Layout {
+export function createInlineLayout(nodes: LayoutNode[]): Layout {
   return {
     width: 150,
     height: 18,
@@ -42,7 +42,7 @@ export function createInline(nodes: LayoutNode[]): Layout {
   };
 }
 
-export function createRectangular(content: LayoutNode): Layout {
+export function createRectangularLayout(content: LayoutNode): Layout {
   return {
     width: 150,
     height: 56,

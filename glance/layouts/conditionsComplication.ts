@@ -1,10 +1,10 @@
 import { WEATHER_UNAVAILABLE_TEXT } from "@/almanac/labels";
 import { SYMBOLS } from "../symbols";
 import {
-  createCircular,
-  createCorner,
-  createInline,
-  createRectangular,
+  createCircularLayout,
+  createCornerLayout,
+  createInlineLayout,
+  createRectangularLayout,
   createSystemText,
   SYSTEM_TEXT_SIZE,
 } from "./accessory";
@@ -34,7 +34,7 @@ const SUMMARY_TEXTS = [
 ];
 
 export const CONDITIONS_COMPLICATION = {
-  circular: createCircular(
+  circular: createCircularLayout(
     createOverlay({}, [
       createColumn(
         { when: "condition", unless: "forecastLabel", label: "{temperature}, {condition}" },
@@ -53,14 +53,17 @@ export const CONDITIONS_COMPLICATION = {
     ]),
   ),
 
-  corner: createCorner(
+  corner: createCornerLayout(
     createOverlay({}, [createSymbol("{conditionSymbol}", 20, ACCENT), UNAVAILABLE_SYMBOL]),
     SUMMARY_TEXTS,
   ),
 
-  inline: createInline([createSymbol("{conditionSymbol}", SYSTEM_TEXT_SIZE), ...SUMMARY_TEXTS]),
+  inline: createInlineLayout([
+    createSymbol("{conditionSymbol}", SYSTEM_TEXT_SIZE),
+    ...SUMMARY_TEXTS,
+  ]),
 
-  rectangular: createRectangular(
+  rectangular: createRectangularLayout(
     createLeadingColumn({}, [
       createRow({ spacing: 4 }, [
         createSymbol("{conditionSymbol}", 14, ACCENT),

@@ -30,7 +30,7 @@ export function createMoon(crop: MoonCrop, size: number): LayoutNode {
   return { kind: "drawing", ...art, width: size, height: size };
 }
 
-/** The temperature; once the hourly forecast has run out, the day's high and low; else a notice. */
+/** The temperature; once the hourly forecast has ended, the day's high and low; else a notice. */
 export function createTemperature(size: number): LayoutNode {
   const rangeSize = Math.round(size * 0.4);
   // The fixed width fits "−40°", so that neighbors shrink rather than the temperature.
@@ -80,7 +80,7 @@ export function createWeatherReadings(size: number): LayoutNode[] {
 
 export const LAST_UPDATED = createText("{lastUpdated}", 10);
 
-/** A dark band across the foot of a scene. It keeps `lines` legible over any landscape. */
+/** A dark band across the bottom of a scene. It keeps `lines` legible over any landscape. */
 export function createStatusBand(options: NodeOptions, lines: LayoutNode[]): LayoutNode {
   return createOverlay({ ...options, height: 11 + 13 * lines.length }, [
     createFill("#000000b3"),

@@ -1,8 +1,8 @@
 import {
-  createCircular,
-  createCorner,
-  createInline,
-  createRectangular,
+  createCircularLayout,
+  createCornerLayout,
+  createInlineLayout,
+  createRectangularLayout,
   createSystemText,
   SYSTEM_TEXT_SIZE,
 } from "./accessory";
@@ -23,7 +23,7 @@ const MOON_ACCENT = { color: GLANCE_COLORS.moon, isAccent: true };
 
 // The sunrise and sunset symbols look alike at this size, so each family also names the event.
 export const SUN_COMPLICATION = {
-  circular: createCircular(
+  circular: createCircularLayout(
     createColumn({ label: "{sunSummary}" }, [
       createSymbol("{sunSymbol}", 10, SUN_ACCENT),
       createText("{sunEventClock}", 13, { weight: "semibold" }),
@@ -31,16 +31,16 @@ export const SUN_COMPLICATION = {
     ]),
   ),
 
-  corner: createCorner(createSymbol("{sunSymbol}", 20, SUN_ACCENT), [
+  corner: createCornerLayout(createSymbol("{sunSymbol}", 20, SUN_ACCENT), [
     createSystemText("{sunSummary}"),
   ]),
 
-  inline: createInline([
+  inline: createInlineLayout([
     createSymbol("{sunSymbol}", SYSTEM_TEXT_SIZE),
     createSystemText("{sunSummary}"),
   ]),
 
-  rectangular: createRectangular(
+  rectangular: createRectangularLayout(
     createLeadingColumn({ spacing: 1 }, [
       createRow({ spacing: 4 }, [
         createSymbol("{sunSymbol}", 13, SUN_ACCENT),
@@ -52,21 +52,21 @@ export const SUN_COMPLICATION = {
 };
 
 export const MOON_COMPLICATION = {
-  circular: createCircular(
+  circular: createCircularLayout(
     createColumn({ label: MOON_LABEL, spacing: 1 }, [
       createMoon("silhouette", 26),
       createText("{moonPercent}", 10, MOON_ACCENT),
     ]),
   ),
 
-  corner: createCorner(createColumn({ label: MOON_LABEL }, [createMoon("silhouette", 28)]), [
+  corner: createCornerLayout(createColumn({ label: MOON_LABEL }, [createMoon("silhouette", 28)]), [
     createSystemText("Moon {moonPercent}"),
   ]),
 
   // An inline image must be a symbol, and no symbol has the moon's true tilt.
-  inline: createInline([createSystemText("{moonName} {moonPercent}")]),
+  inline: createInlineLayout([createSystemText("{moonName} {moonPercent}")]),
 
-  rectangular: createRectangular(
+  rectangular: createRectangularLayout(
     createLeadingColumn({ spacing: 2 }, [
       createRow({ spacing: 6, label: MOON_LABEL }, [
         createMoon("silhouette", 34),

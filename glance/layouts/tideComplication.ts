@@ -1,9 +1,10 @@
+import type { LayoutNode } from "../layout";
 import { SYMBOLS } from "../symbols";
 import {
-  createCircular,
-  createCorner,
-  createInline,
-  createRectangular,
+  createCircularLayout,
+  createCornerLayout,
+  createInlineLayout,
+  createRectangularLayout,
   createSystemText,
   SYSTEM_TEXT_SIZE,
 } from "./accessory";
@@ -23,22 +24,24 @@ import { TIDE_LABEL } from "./parts";
 
 const ACCENT = { color: GLANCE_COLORS.tide, isAccent: true };
 
+const LEVEL_GAUGE: LayoutNode = { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT };
+
 const UNAVAILABLE_SYMBOL = createColumn({ unless: "tide1Name", label: "{noTideReason}" }, [
   createSymbol(SYMBOLS.tide, 13),
   createSecondaryText("None", 10),
 ]);
 
-// A timeline entry stays up for an hour, so these name the next extreme, not the present height.
+// A timeline entry lasts an hour, so these name the next extreme, not the present height.
 const SUMMARY_TEXTS = [
   createSystemText("{tide1Name} {tide1Time}"),
   createSystemText("No tide data", { unless: "tide1Name" }),
 ];
 
 export const TIDE_COMPLICATION = {
-  circular: createCircular(
+  circular: createCircularLayout(
     createOverlay({}, [
       createOverlay({ when: "tide1Name", label: TIDE_LABEL }, [
-        { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
+        LEVEL_GAUGE,
         createColumn({ padding: [7, 0, 0, 0] }, [
           createText("{tide1Name}", 9),
           createText("{tide1Clock}", 11.5, { weight: "semibold" }),
@@ -49,10 +52,10 @@ export const TIDE_COMPLICATION = {
     ]),
   ),
 
-  corner: createCorner(
+  corner: createCornerLayout(
     createOverlay({}, [
       createOverlay({ when: "tide1Name", label: TIDE_LABEL }, [
-        { kind: "gauge", value: "tideLevel", size: 3, ...ACCENT },
+        LEVEL_GAUGE,
         createSymbol("{tideSymbol}", 13),
       ]),
       UNAVAILABLE_SYMBOL,
@@ -60,12 +63,12 @@ export const TIDE_COMPLICATION = {
     SUMMARY_TEXTS,
   ),
 
-  inline: createInline([
+  inline: createInlineLayout([
     createSymbol(SYMBOLS.tide, SYSTEM_TEXT_SIZE, { when: "ready" }),
     ...SUMMARY_TEXTS,
   ]),
 
-  rectangular: createRectangular(
+  rectangular: createRectangularLayout(
     createOverlay({}, [
       createColumn({ when: "tide1Name", label: TIDE_LABEL, spacing: 1 }, [
         createRow({ spacing: 2 }, [

@@ -33,11 +33,11 @@ import {
   createDetail,
   createHeader,
   createNote,
-  createPage,
+  createPageLayout,
   createPlaceButton,
   LAST_SYNC,
   PAGE_MARGIN,
-} from "./watchPage";
+} from "./watchPageFrame";
 
 const SIDE_MARGINS: NodeOptions = { padding: [0, PAGE_MARGIN, 0, PAGE_MARGIN] };
 
@@ -57,7 +57,7 @@ function createEmptyState(valueName: string, symbol: string, text: Template): La
   ]);
 }
 
-export const SCENE_PAGE = createPage({
+export const SCENE_PAGE = createPageLayout({
   background: [BLUE_BACKDROP, createScene("watch")],
   rows: [
     createHeader([createPlaceButton()]),
@@ -87,7 +87,7 @@ export const SCENE_PAGE = createPage({
   ],
 });
 
-export const FORECAST_PAGE = createPage({
+export const FORECAST_PAGE = createPageLayout({
   background: [BLUE_BACKDROP],
   rows: [
     createHeader([createPlaceButton()]),
@@ -125,7 +125,7 @@ function createMoonTime(title: string, valueName: string): LayoutNode {
   ]);
 }
 
-export const MOON_PAGE = createPage({
+export const MOON_PAGE = createPageLayout({
   background: [createGradient(["#12173a", "#070a1c", "#02030a"])],
   rows: [
     createHeader([createPlaceButton()]),
@@ -156,7 +156,7 @@ function createTideEvent(ordinal: number): LayoutNode {
   ]);
 }
 
-export const TIDES_PAGE = createPage({
+export const TIDES_PAGE = createPageLayout({
   background: [createGradient(["#07304a", "#041724", "#01060a"])],
   rows: [
     createHeader([

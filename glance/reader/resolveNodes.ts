@@ -10,7 +10,7 @@ export interface Scope {
 }
 
 /** Returns undefined when `template` names a value that is absent or is not text. */
-export function fillTemplate(template: Template, values: GlanceValues): string | undefined {
+function fillTemplate(template: Template, values: GlanceValues): string | undefined {
   // Splitting on braces leaves the value names at the odd indexes.
   const parts = template.split(/[{}]/).map((part, index) => (index % 2 ? values[part] : part));
   return parts.every((part) => typeof part === "string") ? parts.join("") : undefined;

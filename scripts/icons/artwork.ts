@@ -233,7 +233,7 @@ export function drawForeground(): string {
   return drawLighthouse() + drawHeadland() + drawWaves();
 }
 
-/** The single-colour mark for Android's themed icons: the setting sun over two tide curves. */
+/** The single-color mark for Android's themed icons: the setting sun over two tide curves. */
 export function drawMonochromeMark(): string {
   const drawCurve = (y: number) =>
     `<path d="M212 ${y}q75 -56 150 0t150 0t150 0t150 0" fill="none" stroke="#fff"

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { getLayoutScale, LayoutView } from "@/components/glance/LayoutView";
 import { NodeView } from "@/components/glance/NodeView";
-import { arrangeInline, tintLayout } from "@/components/glance/systemRendering";
+import { arrangeInlineLayout, tintLayout } from "@/components/glance/systemRendering";
 import { SPACING } from "@/components/theme";
 import type { GlanceDocument } from "@/glance/document";
 import { LAYOUTS, type LayoutId } from "@/glance/layouts/catalog";
@@ -35,7 +35,7 @@ export function Complications({ watchCase, document, request, isTinted }: Compli
         testID={layoutId}
         style={[styles.cell, { height: watchCase.rectangular.height }]}
       >
-        <LayoutView layout={family === "inline" ? arrangeInline(layout) : layout} {...size} />
+        <LayoutView layout={family === "inline" ? arrangeInlineLayout(layout) : layout} {...size} />
         {layout.details.map((node, index) => (
           <NodeView
             key={index}

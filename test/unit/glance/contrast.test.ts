@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
 import { getGlanceDrawing, getGlancePalette, SCENE_FRAMES } from "@/glance/art";
 import { buildTestDocument, generateWeatherReport, resolveSurface } from "@/test/support/glance";
+import { getMinWhiteContrast, renderPixels } from "@/test/support/pixels";
 import { DENVER } from "@/test/support/seedPlaces";
 import { HOUR_MS } from "@/utils/time";
-import { getMaxLuminance, renderPixels } from "../scenes/pixels";
 
 // A full moon. The hours fall in night, dawn, golden hour, day, and both ends of dusk.
 const MIDNIGHT = Date.parse("2027-01-22T00:00-07:00");
@@ -17,7 +17,7 @@ function measureMinContrast({ artId, crop, paletteKey, numbers }) {
     palette: palette.colors,
     numbers: { ...numbers, ...palette.numbers },
   };
-  return 1.05 / (getMaxLuminance(renderPixels(picture, SCENE_FRAMES[crop].textRegions[0])) + 0.05);
+  return getMinWhiteContrast(renderPixels(picture, SCENE_FRAMES[crop].textRegions[0]));
 }
 
 test.each([

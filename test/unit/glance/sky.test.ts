@@ -35,7 +35,7 @@ test.each([
     "2027-05-18T12:00+02:00",
     /Sunrise was 01:0[0-3],No sunset today/,
   ],
-])("the sun times are right %s", async (_, place, time, expected) => {
+])("the sun times are correct %s", async (_, place, time, expected) => {
   expect((await resolveAt("page.scene", place, time)).texts.join()).toMatch(expected);
   expect((await resolveAt("sun.rectangular", place, time)).texts.join()).toMatch(expected);
 });

@@ -107,7 +107,7 @@ test.each([
   expect(resolveSurface("tide.rectangular", document, NOW).texts).toContain(expected);
 });
 
-test("predictions that have run out are unavailable", async () => {
+test("expired predictions are unavailable", async () => {
   const document = await buildTestDocument({ places: [MIAMI], now: NOW, tides: WIDE_RANGE_REPORT });
   const { texts, plot } = resolveSurface("page.tides", document, NOW + DAY_MS);
   expect(texts).toContain("Tide predictions unavailable");

@@ -32,10 +32,12 @@ test.each([
   expect(listInstants(NOW)).toContain(expectedInstant);
 });
 
-test("a timeline starts now and keeps to its entry limit", () => {
-  const instants = listInstants(NOW);
-  expect(instants[0]).toBe(NOW);
-  expect(instants).toHaveLength(TIMELINE_LIMITS.complication.maxEntryCount);
+test("a timeline starts at now", () => {
+  expect(listInstants(NOW)[0]).toBe(NOW);
+});
+
+test("a timeline has maxEntryCount entries", () => {
+  expect(listInstants(NOW)).toHaveLength(TIMELINE_LIMITS.complication.maxEntryCount);
 });
 
 test.each([
@@ -109,9 +111,12 @@ test.each([
   expect(ranges.some(({ startTime, endTime }) => startTime < time && time < endTime)).toBe(true);
 });
 
-test("the crown's last position still has a tide height", () => {
+test("the crown range covers more than six days", () => {
+  expect(getCrownRange(newport, NOW).endTime).toBeGreaterThan(NOW + 6 * DAY_MS);
+});
+
+test("the end of the crown range has a tide height", () => {
   const crownTime = getCrownRange(newport, NOW).endTime;
-  expect(crownTime).toBeGreaterThan(NOW + 6 * DAY_MS);
   expect(resolveSurface("page.tides", document, NOW, { crownTime }).plot).toBeDefined();
 });
 

@@ -55,7 +55,7 @@ describe("old weather", async () => {
     expect(getText(layoutId, 3 * DAY_MS)).toContain("Forecast");
   });
 
-  test("the scene outlasts the forecast", () => {
+  test("the scene is still drawn after the forecast ends", () => {
     const { texts, drawing } = resolveSurface("page.scene", document, FETCH_TIME + 7 * DAY_MS);
     expect(texts).toContain("Weather unavailable offline");
     expect(drawing).toBeDefined();

@@ -42,7 +42,7 @@ test.each([
   ["in polar day", TROMSO, "2027-06-21T12:00+02:00", /^No sunset today$/],
   ["in polar night", TROMSO, "2027-01-07T12:00+01:00", /^No sunrise today$/],
   ["after a sunrise with no sunset", TROMSO, "2027-05-18T12:00+02:00", /^No sunset today$/],
-])("the next sun event is right %s", async (_, place, time, expected) => {
+])("the next sun event is correct %s", async (_, place, time, expected) => {
   const fixture = { places: [place], now: Date.parse(time), preferences: { clock24: true } };
   expect(await listTexts(fixture)).toContainEqual(expect.stringMatching(expected));
 });

@@ -4,7 +4,7 @@ import { getSamplePicture } from "@/dev/contactSheets/samples";
 import { getLayerState } from "@/scenes/layerState";
 import { SLOTS } from "@/scenes/materials";
 import { buildMoonDrawing, MOON_PALETTE } from "@/scenes/moonDrawing";
-import { getPixelLuminance, renderPixels } from "./pixels";
+import { getPixelLuminance, renderPixels } from "@/test/support/pixels";
 
 const MOON_SIZE = 100;
 const MOON_AREA = (Math.PI * MOON_SIZE ** 2) / 4;

@@ -6,8 +6,8 @@ import { recordLayers } from "@/scenes/canvas";
 import { getCrop } from "@/scenes/crop";
 import { getPositionNumbers } from "@/scenes/numbers";
 import { getLandscape } from "@/scenes/registry";
+import { getPixelLuminance, renderPixels } from "@/test/support/pixels";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
-import { getPixelLuminance, renderPixels } from "./pixels";
 
 const STEP_MINUTES = 10;
 /** In stage units: the center of the disc, and points near its top, left and right. */

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { getSamplePicture } from "@/dev/contactSheets/samples";
-import { renderPixels } from "./pixels";
+import { renderPixels } from "@/test/support/pixels";
 
 /** By day, sand is the largest area with more red than blue. */
 function countWarmPixels(sceneId, tideLevel) {

@@ -1,5 +1,5 @@
 import { Resvg } from "@resvg/resvg-js";
-import { wcagLuminance } from "culori";
+import { wcagContrast, wcagLuminance } from "culori";
 import { formatDrawingSvg } from "@/dev/contactSheets/svg";
 
 /** Rasterizes `region` of a picture at one pixel per point, and returns its 0xrrggbb colors. */
@@ -13,10 +13,17 @@ export function renderPixels({ drawing, palette, numbers }, region = { x: 0, y: 
   return new Uint32Array(width * height).map((_, index) => pixels.readUIntBE(index * 4, 3));
 }
 
-export function getPixelLuminance(color) {
-  return wcagLuminance(`#${color.toString(16).padStart(6, "0")}`);
+function formatPixel(color) {
+  return `#${color.toString(16).padStart(6, "0")}`;
 }
 
-export function getMaxLuminance(pixels) {
-  return Math.max(...[...new Set(pixels)].map(getPixelLuminance));
+export function getPixelLuminance(color) {
+  return wcagLuminance(formatPixel(color));
+}
+
+/** Returns the lowest WCAG contrast ratio between white and any of `pixels`. */
+export function getMinWhiteContrast(pixels) {
+  return Math.min(
+    ...[...new Set(pixels)].map((color) => wcagContrast("white", formatPixel(color))),
+  );
 }

@@ -74,7 +74,7 @@ interface PageParts {
   details: LayoutNode[];
 }
 
-export function createPage({
+export function createPageLayout({
   background,
   rows,
   footer = DEFAULT_FOOTER,
