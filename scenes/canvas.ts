@@ -1,6 +1,6 @@
 import type { Crop } from "./crop";
 import type { Frame, Layer, Paint, Slot } from "./drawing";
-import type { Outline } from "./kit/outline";
+import { getBox, toOutlineList, type Outline, type Point } from "./kit/outline";
 import { createSolid } from "./kit/paint";
 import { buildLayer, type Fill, type LayerOptions } from "./layerBuilder";
 
@@ -16,8 +16,10 @@ export interface Canvas extends Crop {
   addLayer(options: LayerOptions, draw: () => void): void;
 }
 
-export function isOutlineList(outlines: Outline | Outline[]): outlines is Outline[] {
-  return Array.isArray(outlines[0]);
+/** Whether any part of the horizontal extent of `line` is in the crop. */
+export function isLineInView(canvas: Canvas, line: Point[]): boolean {
+  const { left, right } = getBox(line);
+  return canvas.isInView((left + right) / 2, (right - left) / 2);
 }
 
 /** Runs `draw` and returns its visible layers in frame points. */
@@ -43,7 +45,7 @@ export function recordLayers(
     isInView: (x, radius) => x + radius > crop.view.x && x - radius < crop.view.x + crop.view.width,
     fill(outlines, paint) {
       pendingFills.push({
-        outlines: isOutlineList(outlines) ? outlines : [outlines],
+        outlines: toOutlineList(outlines),
         paint: typeof paint === "number" ? createSolid(paint) : paint,
       });
     },

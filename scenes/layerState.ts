@@ -24,14 +24,14 @@ function selectShapes({ shapes, shapeIndex }: Layer, numbers: Partial<SceneNumbe
 }
 
 export function getLayerState(layer: Layer, numbers: Partial<SceneNumbers>): LayerState {
-  const evaluate = (binding: Binding | undefined, defaultValue: number) =>
+  const getBoundValue = (binding: Binding | undefined, defaultValue: number) =>
     binding ? evaluateBinding(binding, numbers) : defaultValue;
   return {
-    x: evaluate(layer.x, 0),
-    y: evaluate(layer.y, 0),
-    rotationDeg: evaluate(layer.rotationDeg, 0),
-    scaleX: evaluate(layer.scaleX, 1),
-    scaleY: evaluate(layer.scaleY, 1),
+    x: getBoundValue(layer.x, 0),
+    y: getBoundValue(layer.y, 0),
+    rotationDeg: getBoundValue(layer.rotationDeg, 0),
+    scaleX: getBoundValue(layer.scaleX, 1),
+    scaleY: getBoundValue(layer.scaleY, 1),
     opacity: (layer.opacities ?? []).reduce(
       (product, binding) => product * clamp(evaluateBinding(binding, numbers), 0, 1),
       1,

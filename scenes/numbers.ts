@@ -6,7 +6,7 @@ import type { PositionNumbers, SceneNumbers, WeatherNumbers } from "./drawing";
 import { getLighting } from "./light/lighting";
 import { getLightNumbers } from "./light/lightNumbers";
 import { getRightwardComponent, projectAzimuth, projectElevation } from "./skyProjection";
-import { getWeatherLook } from "./weatherLooks";
+import { getWeatherStyle } from "./weatherStyles";
 
 const GALE_KPH = 60;
 
@@ -21,18 +21,18 @@ function getWindSlant(weather: WeatherState | null, latitude: number): number {
   const strength = getFraction(windKph, 0, GALE_KPH) * lerp(0.5, 1, Math.abs(rightward));
   // Each change of slant redraws the rain, so small changes are rounded away.
   const rounded = Math.ceil(strength * 10) / 10;
-  return (rightward < 0 ? -1 : 1) * Math.max(rounded, getWeatherLook(weather).minWind ?? 0);
+  return (rightward < 0 ? -1 : 1) * Math.max(rounded, getWeatherStyle(weather).minWind ?? 0);
 }
 
 export function getWeatherNumbers(weather: WeatherState | null, latitude: number): WeatherNumbers {
-  const look = getWeatherLook(weather);
+  const style = getWeatherStyle(weather);
   return {
-    skyClarity: look.clarity ?? 0,
-    cloudCover: look.clouds ?? 0,
-    rainIntensity: look.rain ?? 0,
-    snowIntensity: look.snow ?? 0,
-    fogDensity: look.fog ?? 0,
-    lightningOpacity: look.lightning ?? 0,
+    skyClarity: style.clarity ?? 0,
+    cloudCover: style.clouds ?? 0,
+    rainIntensity: style.rain ?? 0,
+    snowIntensity: style.snow ?? 0,
+    fogDensity: style.fog ?? 0,
+    lightningOpacity: style.lightning ?? 0,
     windSlant: getWindSlant(weather, latitude),
   };
 }

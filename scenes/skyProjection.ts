@@ -24,6 +24,6 @@ export function projectAzimuth(azimuthDeg: number, latitude: number): number {
 export function projectElevation(elevationDeg: number, azimuthDeg: number): number {
   const meridianWeight = elevationDeg > 0 ? Math.cos(toRadians(azimuthDeg)) ** 2 : 0;
   const scaleDeg = lerp(ELEVATION_SCALE_DEG, MERIDIAN_ELEVATION_SCALE_DEG, meridianWeight);
-  const compress = (degrees: number) => degrees / (Math.abs(degrees) + scaleDeg);
-  return compress(elevationDeg) / compress(90);
+  const compressElevation = (degrees: number) => degrees / (Math.abs(degrees) + scaleDeg);
+  return compressElevation(elevationDeg) / compressElevation(90);
 }

@@ -1,7 +1,7 @@
 import type { Canvas } from "../canvas";
-import type { Motion, Slot } from "../drawing";
+import type { Slot } from "../drawing";
 import { LIFE_OPACITIES } from "./bindings";
-import { createOrbitMotion } from "./motions";
+import { createFlapMotion, createOrbitMotion } from "./motions";
 import { transformPath, type Point } from "./outline";
 import { createHorizontalGradient } from "./paint";
 import { createRandom } from "./random";
@@ -14,20 +14,6 @@ export interface Bird extends Point {
 // Drawn with a wingspan of 100.
 const BIRD =
   "M-50-4Q-34-19-22-18Q-10-15 0-3Q10-16 23-20Q35-21 50-8Q34-14 24-11Q13-6 5 5L0 9-5 5Q-13-5-23-9Q-34-11-50-4";
-
-/** Two wingbeats, then a glide. */
-export function createFlapMotion(durationMs: number): Motion {
-  const downstroke = { scaleY: -0.35, scaleX: 0.92 };
-  const keyframes = [
-    { at: 0 },
-    { ...downstroke, at: 0.08 },
-    { at: 0.16 },
-    { ...downstroke, at: 0.24 },
-    { at: 0.34 },
-    { at: 1 },
-  ];
-  return { durationMs, easing: "ease-in-out", keyframes };
-}
 
 /** Draws each bird as one shape that circles and flaps, while life is visible. */
 export function drawBirds(

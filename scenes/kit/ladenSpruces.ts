@@ -1,5 +1,6 @@
 import type { Canvas } from "../canvas";
 import type { Material } from "../materials";
+import type { Fir } from "./firs";
 import { parseOutline, transformOutline, type Placement } from "./outline";
 import { createSolid } from "./paint";
 import { createRandom } from "./random";
@@ -12,7 +13,6 @@ import {
   type Bough,
   type SpruceShape,
 } from "./spruces";
-import type { Fir } from "./trees";
 
 // A load of snow, drawn 100 units wide for a bough that points right.
 const LOAD = "M-50 0Q-28-20 4-18Q38-16 52 6Q54 24 36 14Q28 34 10 16Q-6 30-18 12Q-36 16-50 0";
@@ -27,7 +27,7 @@ const MIN_SHADED_LOAD_SCALE = 0.2;
 // In points. A shorter bough has no neighbor that points at the viewer.
 const MIN_FRONT_BOUGH_LENGTH = 9;
 
-function placeSideLoad(bough: Bough): Placement {
+function getSideLoadPlacement(bough: Bough): Placement {
   const random = createRandom(bough.y);
   const direction = Math.sign(bough.reach);
   const width = Math.abs(bough.reach) * random(0.78, 0.94) + 3;
@@ -39,7 +39,7 @@ function placeSideLoad(bough: Bough): Placement {
   };
 }
 
-function placeFrontLoad(bough: Bough): Placement {
+function getFrontLoadPlacement(bough: Bough): Placement {
   const random = createRandom(bough.reach);
   const offset = random(-0.25, 0.25);
   return {
@@ -63,11 +63,11 @@ export function drawLadenSpruces(
     return;
   }
   const boughs = drawSpruceSilhouettes(canvas, spruces, needles.mid, LADEN_SHAPE);
-  const left = boughs.filter(({ reach }) => reach < 0).map(placeSideLoad);
-  const right = boughs.filter(({ reach }) => reach > 0).map(placeSideLoad);
+  const left = boughs.filter(({ reach }) => reach < 0).map(getSideLoadPlacement);
+  const right = boughs.filter(({ reach }) => reach > 0).map(getSideLoadPlacement);
   const front = boughs
     .filter(({ reach }) => reach * canvas.scale > MIN_FRONT_BOUGH_LENGTH)
-    .map(placeFrontLoad);
+    .map(getFrontLoadPlacement);
 
   function createLoads(path: string, placements: Placement[]) {
     const outline = parseOutline(path);

@@ -1,7 +1,7 @@
 import type { Canvas } from "../canvas";
-import type { Slot } from "../drawing";
+import type { Binding, Slot } from "../drawing";
 import { SLOTS } from "../materials";
-import { LAMP_OPACITIES } from "./bindings";
+import { bindConstant, LAMP_OPACITIES } from "./bindings";
 import type { Outline, Point } from "./outline";
 import { createFadeStops, createRadialGradient } from "./paint";
 import { createRect } from "./primitives";
@@ -11,6 +11,13 @@ export interface Glow extends Point {
   /** At the center. */
   opacity: number;
   slot?: Slot;
+}
+
+/** An ellipse that fades from `opacity` at its center (x, y) to nothing at its edge. */
+export interface SoftEllipse extends Point {
+  width: number;
+  height: number;
+  opacity: number;
 }
 
 const GLOW_FALLOFF = [1, 0.5, 0.2, 0.055, 0];
@@ -31,4 +38,20 @@ export function drawGlow(canvas: Canvas, { x, y, radius, opacity, slot = SLOTS.l
 export function drawWindows(canvas: Canvas, panes: Outline[], unlitSlot: Slot): void {
   canvas.fill(panes, unlitSlot);
   canvas.addLayer({ opacities: LAMP_OPACITIES }, () => canvas.fill(panes, SLOTS.lamp));
+}
+
+export function drawSoftEllipse(
+  canvas: Canvas,
+  { x, y, width, height, opacity }: SoftEllipse,
+  slot: Slot,
+  opacities?: Binding[],
+): void {
+  canvas.addLayer({ pivot: { x, y }, scaleX: bindConstant(width / height), opacities }, () =>
+    drawGlow(canvas, { x, y, radius: height / 2, opacity, slot }),
+  );
+}
+
+/** Draws one shape after dark: the light that a window or a fire casts on the ground. */
+export function drawLightPool(canvas: Canvas, pool: SoftEllipse): void {
+  drawSoftEllipse(canvas, pool, SLOTS.lamp, LAMP_OPACITIES);
 }

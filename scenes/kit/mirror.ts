@@ -1,6 +1,6 @@
-import { isOutlineList, type Canvas } from "../canvas";
+import type { Canvas } from "../canvas";
 import type { Paint, Slot } from "../drawing";
-import { reflectOutline } from "./outline";
+import { reflectOutline, toOutlineList } from "./outline";
 
 /** Returns a canvas that draws upside down below `waterY`. It does not mirror layer options. */
 export function createMirrorCanvas(canvas: Canvas, waterY: number, heightFactor = 1): Canvas {
@@ -17,9 +17,8 @@ export function createMirrorCanvas(canvas: Canvas, waterY: number, heightFactor 
     // A reflection needs no fine detail.
     isGlance: true,
     fill(outlines, paint) {
-      const outlineList = isOutlineList(outlines) ? outlines : [outlines];
       canvas.fill(
-        outlineList.map((outline) => reflectOutline(outline, waterY, heightFactor)),
+        toOutlineList(outlines).map((outline) => reflectOutline(outline, waterY, heightFactor)),
         reflectPaint(paint),
       );
     },

@@ -98,3 +98,17 @@ export function createDartMotion(endX: number, durationMs: number): Motion {
   ];
   return { durationMs, easing: "ease-in-out", keyframes };
 }
+
+/** Two wingbeats, then a glide. */
+export function createFlapMotion(durationMs: number): Motion {
+  const downstroke = { scaleY: -0.35, scaleX: 0.92 };
+  const keyframes = [
+    { at: 0 },
+    { ...downstroke, at: 0.08 },
+    { at: 0.16 },
+    { ...downstroke, at: 0.24 },
+    { at: 0.34 },
+    { at: 1 },
+  ];
+  return { durationMs, easing: "ease-in-out", keyframes };
+}

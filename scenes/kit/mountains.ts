@@ -1,4 +1,4 @@
-import type { Canvas } from "../canvas";
+import { isLineInView, type Canvas } from "../canvas";
 import type { Paint, Slot } from "../drawing";
 import { SLOTS, type Material } from "../materials";
 import { closeLine, getLineY, joinLines, roughenLine } from "./edges";
@@ -28,11 +28,6 @@ const ROCK_OPACITY = 0.66;
 
 // A cool white keeps sunlit snow distinct from a golden sky.
 const SUMMIT_STOPS = createFadeStops(SLOTS.precipitation, [0.2, 0.14]);
-
-function isLineInView(canvas: Canvas, line: Point[]): boolean {
-  const { left, right } = getBox(line);
-  return canvas.isInView((left + right) / 2, (right - left) / 2);
-}
 
 function getCrestSection(crest: Point[], left: number, right: number): Point[] {
   return crest.filter(({ x }) => x >= left && x <= right);
@@ -75,23 +70,23 @@ export function drawMountain(canvas: Canvas, mountain: Mountain): void {
   const crest = roughenEdge(crestPoints);
   const silhouette = closeLine(crest, bottom);
 
-  const fillSnapped = (outlines: Outline[], paint: Paint | Slot) =>
+  const fillSnappedOutlines = (outlines: Outline[], paint: Paint | Slot) =>
     canvas.fill(
       outlines.map((outline) => snapOutline(canvas, outline)),
       paint,
     );
 
-  fillSnapped([silhouette], snow.left);
-  fillSnapped(
+  fillSnappedOutlines([silhouette], snow.left);
+  fillSnappedOutlines(
     parseEdges(rightFaces).map((line) => closeAlongCrest(line, crest)),
     snow.right,
   );
-  if (!canvas.isGlance) fillSnapped(parseEdges(ribs), snow.mid);
-  fillSnapped(
+  if (!canvas.isGlance) fillSnappedOutlines(parseEdges(ribs), snow.mid);
+  fillSnappedOutlines(
     [closeLine(createRockLine(crest, parseEdges(snowLines)), bottom), ...parseOutlines(outcrops)],
     createSolid(rock.mid, ROCK_OPACITY),
   );
-  fillSnapped(
+  fillSnappedOutlines(
     [silhouette],
     createVerticalGradient(top, bottom, [
       ...SUMMIT_STOPS,

@@ -39,6 +39,14 @@ export function createControl(x: number, y: number): Point {
   return { x, y, isControl: true };
 }
 
+function isOutlineList(outlines: Outline | Outline[]): outlines is Outline[] {
+  return Array.isArray(outlines[0]);
+}
+
+export function toOutlineList(outlines: Outline | Outline[]): Outline[] {
+  return isOutlineList(outlines) ? outlines : [outlines];
+}
+
 export function getBox(outline: Outline): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   outline.forEach(({ x, y }) => {

@@ -5,11 +5,11 @@ import type { Point } from "./outline";
 export type StopInput = Slot | { slot: Slot; opacity?: number; offset?: number };
 
 function toStops(inputs: StopInput[]): GradientStop[] {
-  const round = (value: number) => Math.round(value * 1000) / 1000;
+  const roundToThousandths = (value: number) => Math.round(value * 1000) / 1000;
   return inputs.map((input, index) => {
     const stop: Exclude<StopInput, Slot> = typeof input === "number" ? { slot: input } : input;
     const { slot, opacity = 1, offset = index / (inputs.length - 1) } = stop;
-    return { offset: round(offset), slot, opacity: round(opacity) };
+    return { offset: roundToThousandths(offset), slot, opacity: roundToThousandths(opacity) };
   });
 }
 

@@ -1,3 +1,4 @@
+import { lerp } from "@/utils/math";
 import { createControl, type Outline, type Point } from "./outline";
 
 export function createRect(x: number, y: number, width: number, height: number): Outline {
@@ -61,5 +62,5 @@ export function createRibbon(line: Point[], getWidth: (fraction: number) => numb
 
 /** Outlines `line` as a stroke that tapers linearly: a trunk, a cable, a trail. */
 export function createStroke(line: Point[], startWidth: number, endWidth = startWidth): Outline {
-  return createRibbon(line, (fraction) => startWidth + (endWidth - startWidth) * fraction);
+  return createRibbon(line, (fraction) => lerp(startWidth, endWidth, fraction));
 }

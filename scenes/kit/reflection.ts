@@ -1,7 +1,7 @@
 import { getFraction, lerp } from "@/utils/math";
-import { isOutlineList, type Canvas } from "../canvas";
+import type { Canvas } from "../canvas";
 import { createMirrorCanvas } from "./mirror";
-import { lerpPoint, type Outline, type Point } from "./outline";
+import { lerpPoint, toOutlineList, type Outline, type Point } from "./outline";
 import { getDetailScale, snapOutline } from "./snap";
 
 /** Beyond this line the ripples are too small to see. */
@@ -39,9 +39,10 @@ export function createReflectionCanvas(canvas: Canvas, waterY: number): Canvas {
   const rippledCanvas: Canvas = {
     ...canvas,
     fill(outlines, paint) {
-      const outlineList = isOutlineList(outlines) ? outlines : [outlines];
       canvas.fill(
-        outlineList.map((outline) => snapOutline(canvas, rippleOutline(outline, spacing))),
+        toOutlineList(outlines).map((outline) =>
+          snapOutline(canvas, rippleOutline(outline, spacing)),
+        ),
         paint,
       );
     },

@@ -15,20 +15,13 @@ export interface Rock extends Point {
   lean?: number;
 }
 
-export interface RockFaces {
+interface RockFaces {
   silhouette: Outline;
   left: Outline;
   right: Outline;
 }
 
-export function createRockFaces({
-  x,
-  y,
-  width,
-  height,
-  topWidth = 0.3,
-  lean = 0,
-}: Rock): RockFaces {
+function createRockFaces({ x, y, width, height, topWidth = 0.3, lean = 0 }: Rock): RockFaces {
   const random = createRandom(x + y);
   const rowCount = clamp(Math.round(height / 8), 3, 12);
   // A low rock has rounded shoulders; a tall one tapers evenly.

@@ -3,10 +3,10 @@ import { clamp } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import type { Material } from "../materials";
 import { joinLines } from "./edges";
+import type { Fir } from "./firs";
 import type { Outline, Point } from "./outline";
 import { createRandom } from "./random";
 import { getDetailScale, snapOutline } from "./snap";
-import type { Fir } from "./trees";
 
 type TierFaces = Record<"needles" | "snow" | "rightSnow", Outline>;
 

@@ -3,10 +3,10 @@ import { clamp } from "@/utils/math";
 import type { Canvas } from "../canvas";
 import type { Slot } from "../drawing";
 import type { Material } from "../materials";
+import { drawFirs, type Fir } from "./firs";
 import { createControl, type Outline, type Point } from "./outline";
 import { createRandom } from "./random";
 import { getDetailScale, snapOutline } from "./snap";
-import { drawFirs, type Fir } from "./trees";
 
 /** (x, y) is where the bough's upper edge meets the trunk. */
 export interface Bough extends Point {

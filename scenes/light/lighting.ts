@@ -2,7 +2,7 @@ import type { Moment } from "@/almanac/moment";
 import type { SolarPhase } from "@/almanac/sky/sun";
 import { getFraction, lerp } from "@/utils/math";
 import { getRightwardComponent } from "../skyProjection";
-import { getWeatherLook } from "../weatherLooks";
+import { getWeatherStyle } from "../weatherStyles";
 import { getAtmosphere, type AtmosphereId } from "./atmospheres";
 import { mixOklab, parseHex, toOklab, type Oklab } from "./color";
 import { KEY_LIGHTS, type LightColors } from "./keyLights";
@@ -25,7 +25,7 @@ const BRIGHTNESS_BY_PHASE = { night: 0.64, dusk: 0.68, dawn: 0.82, golden: 0.94,
 const WEATHER_WEIGHT_BY_PHASE = { night: 0.56, dusk: 0.76, dawn: 0.78, golden: 0.8, day: 1 };
 
 export function getLighting({ sun, moon, weather }: Moment, latitude: number): Lighting {
-  const { atmosphereId } = getWeatherLook(weather);
+  const { atmosphereId } = getWeatherStyle(weather);
   const source = sun.phase === "night" && moon.elevationDeg > 0 ? moon : sun;
   const isOnRight = getRightwardComponent(source.azimuthDeg, latitude) > 0;
   return {

@@ -55,7 +55,7 @@ function drawCumulus(canvas: Canvas, cloud: Cumulus, seed: string): void {
   const durationMs = ((endX - startX) / ((DRIFT_SPEED * width) / 100)) * 1000;
   const drift = { ...createCrossingMotion(startX - x, endX - x, durationMs), isWindDriven: true };
   const opacities = [bindOpacity("cloudCover", cloud.minCover - 0.1, cloud.minCover)];
-  // Rain has its own moving view, so the largest clouds give way to it.
+  // Rain has its own moving view, so the largest clouds are hidden in rain.
   if (cloud.width >= LARGE_CLOUD_WIDTH) opacities.push(bindOpacity("rainIntensity", 0.7, 0.5));
 
   canvas.addLayer({ opacities, motions: [drift] }, () => {

@@ -38,7 +38,7 @@ function drawParticleField(canvas: Canvas, field: ParticleField): void {
   const height = view.height * Math.cos(slantRad) + view.width * Math.sin(slantRad);
   const roundToPoint = (length: number) => Math.round(length * scale) / scale;
   const period = roundToPoint(height / TILES_PER_VIEW);
-  // One more tile waits above the view, unless the field never moves.
+  // A scrolling field needs one more tile above the view.
   const tileCount = isGlance ? TILES_PER_VIEW : TILES_PER_VIEW + 1;
   const count = Math.round(
     field.countPerTile * (isGlance ? 0.28 : (width * scale) / PHONE_FIELD_WIDTH),

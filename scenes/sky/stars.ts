@@ -8,7 +8,7 @@ import { createRandom, scatterPositions } from "../kit/random";
 import { SLOTS } from "../materials";
 import { getHorizonY } from "./skyGradient";
 
-function isInside({ x, y }: Point, region?: Rect): boolean {
+function isBehindText({ x, y }: Point, region?: Rect): boolean {
   if (!region) return false;
   return x > region.x - 4 && x < region.x + region.width + 4 && y < region.y + region.height + 4;
 }
@@ -37,7 +37,7 @@ export function drawStars(canvas: Canvas): void {
   );
 
   const brightStars = scatterStars(isGlance ? 14 : 30)
-    .filter((star) => !isInside(star, text.header ?? text.sidebar))
+    .filter((star) => !isBehindText(star, text.header ?? text.sidebar))
     .map(({ x, y }) => createEllipse(x, y, random(0.5, isGlance ? 0.7 : 1.15) / scale));
   const opacities = [bindOpacity("darkness", 0.1, 0.8), bindOpacity("skyClarity", 0.4, 1)];
   canvas.addLayer({ opacities }, () =>

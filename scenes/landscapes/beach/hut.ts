@@ -1,7 +1,6 @@
 import type { Canvas } from "@/scenes/canvas";
 import { drawCastShadow } from "@/scenes/kit/castShadows";
-import { drawWindows } from "@/scenes/kit/lamps";
-import { drawLightPool } from "@/scenes/kit/mist";
+import { drawLightPool, drawWindows } from "@/scenes/kit/lamps";
 import { createSwayMotion } from "@/scenes/kit/motions";
 import { transformPath } from "@/scenes/kit/outline";
 import { createSolid } from "@/scenes/kit/paint";

@@ -1,7 +1,6 @@
 import type { Canvas } from "@/scenes/canvas";
 import { bindNumber, LIFE_OPACITIES } from "@/scenes/kit/bindings";
-import { createFlapMotion } from "@/scenes/kit/birds";
-import { createCrossingMotion, createDartMotion } from "@/scenes/kit/motions";
+import { createCrossingMotion, createDartMotion, createFlapMotion } from "@/scenes/kit/motions";
 import { transformPath } from "@/scenes/kit/outline";
 import { HORIZON_Y, MATERIALS, SHORE } from "./materials";
 

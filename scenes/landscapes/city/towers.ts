@@ -51,13 +51,13 @@ function listCells(start: number, length: number, size: number): number[] {
   return Array.from({ length: count }, (_, index) => start + margin + index * size);
 }
 
-function filterVisible(canvas: Canvas, towers: Tower[]): Tower[] {
+function filterVisibleTowers(canvas: Canvas, towers: Tower[]): Tower[] {
   return towers.filter(({ x, width }) => canvas.isInView(x, width / 2));
 }
 
 /** Draws two shapes. Towers that overlap belong in separate calls. */
 export function drawTowers(canvas: Canvas, towers: Tower[], material: Material): void {
-  const blocks = filterVisible(canvas, towers).flatMap(listBlocks);
+  const blocks = filterVisibleTowers(canvas, towers).flatMap(listBlocks);
   const createFaces = (fraction: number) =>
     blocks.map(({ x, y, width, height }) => createRect(x, y, width * fraction, height + 1));
   canvas.fill(createFaces(1), material.right);
@@ -67,7 +67,7 @@ export function drawTowers(canvas: Canvas, towers: Tower[], material: Material):
 /** Draws one shape: the bays or bands of unlit windows. */
 export function drawGlazing(canvas: Canvas, towers: Tower[]): void {
   const spacing = canvas.isGlance ? 1.6 : 1;
-  const strips = filterVisible(canvas, towers).flatMap((tower) =>
+  const strips = filterVisibleTowers(canvas, towers).flatMap((tower) =>
     listBlocks(tower).flatMap(({ x, y, width, height }) =>
       tower.isBanded
         ? listCells(y, Math.min(height, LOWEST_WINDOW_Y - y), FLOOR_HEIGHT * spacing).map(
@@ -105,7 +105,7 @@ export function drawLitWindows(
   litFraction: number,
   opacity: number,
 ): void {
-  const windows = filterVisible(canvas, towers).flatMap((tower) =>
+  const windows = filterVisibleTowers(canvas, towers).flatMap((tower) =>
     createLitWindows(tower, canvas.isGlance ? litFraction / 2 : litFraction),
   );
   const panes =

@@ -1,4 +1,4 @@
-import type { Canvas } from "@/scenes/canvas";
+import { isLineInView, type Canvas } from "@/scenes/canvas";
 import type { Binding } from "@/scenes/drawing";
 import { bindNumber } from "@/scenes/kit/bindings";
 import { getLineY, joinLines, roughenLine } from "@/scenes/kit/edges";
@@ -104,11 +104,6 @@ function drawTurf(canvas: Canvas, cliffs: Cliff[]): void {
   }
   const { top, bottom } = getBox(caps.flat());
   canvas.fill(caps, createVerticalGradient(top - 60, bottom, [turf.mid, turf.shade]));
-}
-
-function isLineInView(canvas: Canvas, line: Point[]): boolean {
-  const { left, right } = getBox(line);
-  return canvas.isInView((left + right) / 2, (right - left) / 2);
 }
 
 /** Draws one depth band of cliffs. Cliffs that overlap belong in separate calls. */

@@ -1,8 +1,8 @@
 import type { Canvas } from "@/scenes/canvas";
+import { drawFirs } from "@/scenes/kit/firs";
 import { parseOutlines } from "@/scenes/kit/outline";
 import { createFadeStops, createHorizontalGradient } from "@/scenes/kit/paint";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
-import { drawFirs } from "@/scenes/kit/trees";
 import { SLOTS } from "@/scenes/materials";
 import { drawCliffs, drawWaterlines, type Cliff } from "./cliff";
 import { MATERIALS } from "./materials";

@@ -1,12 +1,12 @@
 import type { Canvas } from "@/scenes/canvas";
 import { bindOpacity } from "@/scenes/kit/bindings";
 import { flattenLine, getLineY } from "@/scenes/kit/edges";
+import { drawFirs, scatterFirs } from "@/scenes/kit/firs";
 import { drawFoliage, type Foliage } from "@/scenes/kit/foliage";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { createRect, createStroke } from "@/scenes/kit/primitives";
 import { drawRidge } from "@/scenes/kit/ridges";
-import { drawFirs, scatterFirs } from "@/scenes/kit/trees";
 import { drawCliffs, drawWaterlines, type Cliff } from "./cliff";
 import { HORIZON_Y, MATERIALS } from "./materials";
 

@@ -1,8 +1,7 @@
 import type { Canvas } from "@/scenes/canvas";
 import { LAMP_OPACITIES } from "@/scenes/kit/bindings";
 import { flattenLine, getLineY } from "@/scenes/kit/edges";
-import { drawGlow, drawWindows } from "@/scenes/kit/lamps";
-import { drawLightPool } from "@/scenes/kit/mist";
+import { drawGlow, drawLightPool, drawWindows } from "@/scenes/kit/lamps";
 import { transformPath } from "@/scenes/kit/outline";
 import { createHorizontalGradient, createSolid } from "@/scenes/kit/paint";
 import { createDiamond, createEllipse, createLens, createStroke } from "@/scenes/kit/primitives";

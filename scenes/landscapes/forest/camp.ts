@@ -1,7 +1,7 @@
 import type { Canvas } from "@/scenes/canvas";
 import { LAMP_OPACITIES } from "@/scenes/kit/bindings";
-import { drawGlow } from "@/scenes/kit/lamps";
-import { drawLightPool, drawSmoke } from "@/scenes/kit/mist";
+import { drawGlow, drawLightPool } from "@/scenes/kit/lamps";
+import { drawSmoke } from "@/scenes/kit/mist";
 import { createSwayMotion } from "@/scenes/kit/motions";
 import { transformPath } from "@/scenes/kit/outline";
 import { createRadialGradient, createSolid, createVerticalGradient } from "@/scenes/kit/paint";

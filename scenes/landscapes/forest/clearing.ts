@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
 import { closeLine } from "@/scenes/kit/edges";
+import { drawFirs, type Fir } from "@/scenes/kit/firs";
 import { createGrassyBank } from "@/scenes/kit/grass";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
 import { createRadialGradient, createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { createDiamond, createEllipse, createLens } from "@/scenes/kit/primitives";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
-import { drawFirs, type Fir } from "@/scenes/kit/trees";
 import { STAGE_HEIGHT } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 

@@ -1,4 +1,5 @@
 import type { Canvas } from "@/scenes/canvas";
+import { drawFirs, type Fir } from "@/scenes/kit/firs";
 import {
   createControl,
   parseOutline,
@@ -9,7 +10,6 @@ import {
 import { createFadeStops, createVerticalGradient } from "@/scenes/kit/paint";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { snapOutline } from "@/scenes/kit/snap";
-import { drawFirs, type Fir } from "@/scenes/kit/trees";
 import type { Material } from "@/scenes/materials";
 import { MATERIALS } from "./materials";
 

@@ -1,9 +1,9 @@
 import type { Canvas } from "@/scenes/canvas";
 import { createFerns, type Fern } from "@/scenes/kit/ferns";
+import type { Fir } from "@/scenes/kit/firs";
 import { createGrassyBank } from "@/scenes/kit/grass";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { drawSpruces } from "@/scenes/kit/spruces";
-import type { Fir } from "@/scenes/kit/trees";
 import { MATERIALS } from "./materials";
 
 const { nearFir, floor } = MATERIALS;

@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
+import type { Fir } from "@/scenes/kit/firs";
 import { createGrass, createGrassyBank, type Tuft } from "@/scenes/kit/grass";
 import { transformPath, type Outline } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { createRandom, scatterPositions } from "@/scenes/kit/random";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
 import { drawSpruces } from "@/scenes/kit/spruces";
-import type { Fir } from "@/scenes/kit/trees";
 import { MATERIALS } from "./materials";
 
 const { bank, nearFir, nearStone } = MATERIALS;

@@ -1,8 +1,8 @@
 import type { Canvas } from "@/scenes/canvas";
+import { drawFirs, type Fir } from "@/scenes/kit/firs";
 import { parseOutline } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { drawRocks, type Rock } from "@/scenes/kit/rocks";
-import { drawFirs, type Fir } from "@/scenes/kit/trees";
 import { drawWoodedRidge } from "@/scenes/kit/woodedRidges";
 import { FAR_SHORE_Y, ISLET_Y, MATERIALS, POINT_Y } from "./materials";
 

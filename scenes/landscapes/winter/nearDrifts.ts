@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
 import { createBareTrees, type BareTree } from "@/scenes/kit/bareTrees";
 import { closeLine, smoothLine } from "@/scenes/kit/edges";
+import type { Fir } from "@/scenes/kit/firs";
 import { drawLadenSpruces } from "@/scenes/kit/ladenSpruces";
 import { parseOutline } from "@/scenes/kit/outline";
 import { createVerticalGradient } from "@/scenes/kit/paint";
 import { createEllipse } from "@/scenes/kit/primitives";
-import type { Fir } from "@/scenes/kit/trees";
 import { STAGE_HEIGHT } from "@/scenes/landscape";
 import { MATERIALS } from "./materials";
 

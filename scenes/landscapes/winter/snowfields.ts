@@ -1,11 +1,11 @@
 import type { Canvas } from "@/scenes/canvas";
 import { createBareTrees, type BareTree } from "@/scenes/kit/bareTrees";
 import { closeLine } from "@/scenes/kit/edges";
-import { drawLightPool } from "@/scenes/kit/mist";
+import type { Fir } from "@/scenes/kit/firs";
+import { drawLightPool } from "@/scenes/kit/lamps";
 import { parseOutline, parseOutlines } from "@/scenes/kit/outline";
 import { createSolid, createVerticalGradient } from "@/scenes/kit/paint";
 import { drawSnowyFirs } from "@/scenes/kit/snowyFirs";
-import type { Fir } from "@/scenes/kit/trees";
 import { STAGE_HEIGHT } from "@/scenes/landscape";
 import { SLOTS } from "@/scenes/materials";
 import { MATERIALS } from "./materials";

@@ -7,7 +7,7 @@ import {
   SAMPLE_LATITUDE,
 } from "@/dev/contactSheets/samples";
 import { getSceneNumbers, getWeatherNumbers } from "@/scenes/numbers";
-import { getWeatherLook } from "@/scenes/weatherLooks";
+import { getWeatherStyle } from "@/scenes/weatherStyles";
 import { toRadians } from "@/utils/math";
 
 const NEWPORT = { lat: 44.64, lon: -124.05, timezone: "America/Los_Angeles" };
@@ -73,11 +73,11 @@ describe("weather", () => {
   const getSlant = (overrides) =>
     getWeatherNumbers(createWeather(overrides), NEWPORT.lat).windSlant;
 
-  test("has a different look for every kind of condition", () => {
-    const looks = SAMPLE_CONDITION_CODES.map((conditionCode) =>
-      JSON.stringify(getWeatherLook(createWeather({ conditionCode }))),
+  test("has a different style for every kind of condition", () => {
+    const styles = SAMPLE_CONDITION_CODES.map((conditionCode) =>
+      JSON.stringify(getWeatherStyle(createWeather({ conditionCode }))),
     );
-    expect(new Set(looks).size).toBe(SAMPLE_CONDITION_CODES.length);
+    expect(new Set(styles).size).toBe(SAMPLE_CONDITION_CODES.length);
   });
 
   test("with an unknown code is drawn dry, under a visible sky", () => {

@@ -29,7 +29,7 @@ export function scatterFirs({ ground, left, right, count, minHeight, maxHeight }
 }
 
 /** `scale` is `canvas.scale`: a tree that is small on screen gets fewer tiers. */
-export function createFirFaces(
+function createFirFaces(
   { x, y, height }: Fir,
   scale: number,
 ): { silhouette: Outline; left: Outline } {

@@ -3,7 +3,7 @@ import type { WeatherState } from "@/almanac/weather/weatherState";
 import type { AtmosphereId } from "./light/atmospheres";
 
 /** How a condition is drawn. Each amount is 0–1, and 0 when absent. */
-export interface WeatherLook {
+export interface WeatherStyle {
   atmosphereId: AtmosphereId;
   /** Visibility of the sun, the moon and the stars. */
   clarity?: number;
@@ -16,7 +16,7 @@ export interface WeatherLook {
   minWind?: number;
 }
 
-const LOOKS_BY_KIND: Record<ConditionKind, WeatherLook> = {
+const STYLES_BY_KIND: Record<ConditionKind, WeatherStyle> = {
   unknown: { atmosphereId: "clear", clarity: 1, clouds: 0.1 },
   clear: { atmosphereId: "clear", clarity: 1 },
   mostlyClear: { atmosphereId: "clear", clarity: 1, clouds: 0.25 },
@@ -47,6 +47,6 @@ const LOOKS_BY_KIND: Record<ConditionKind, WeatherLook> = {
   hail: { atmosphereId: "storm", clouds: 1, rain: 0.7, snow: 0.4 },
 };
 
-export function getWeatherLook(weather: WeatherState | null): WeatherLook {
-  return LOOKS_BY_KIND[weather ? getCondition(weather.conditionCode).kind : "unknown"];
+export function getWeatherStyle(weather: WeatherState | null): WeatherStyle {
+  return STYLES_BY_KIND[weather ? getCondition(weather.conditionCode).kind : "unknown"];
 }
