@@ -3,13 +3,18 @@ import { MINUTE_MS } from "@/utils/time";
 import { locateListItems, openTab, pressButton } from "../support/browser/controls";
 import { swipeScene } from "../support/browser/todayPage";
 import { buildWeatherReport } from "../support/reportFixtures";
-import { BEACH_HAVEN, DENVER, NEWPORT, TOKYO, TROMSO } from "../support/seedPlaces";
+import {
+  APIA,
+  BEACH_HAVEN,
+  DENVER,
+  NEWPORT,
+  REYKJAVIK,
+  TOKYO,
+  TROMSO,
+  UTRECHT,
+  WELLINGTON,
+} from "../support/seedPlaces";
 import { expect, START_TIME, test } from "./fixtures";
-
-const WELLINGTON = { ...TOKYO, lat: -41.29, lon: 174.78, timezone: "Pacific/Auckland" };
-const UTRECHT = { ...TOKYO, lat: 52.09, lon: 5.12, timezone: "Europe/Amsterdam" };
-const APIA = { ...TOKYO, lat: -13.83, lon: -171.76, timezone: "Pacific/Apia" };
-const REYKJAVIK = { ...TOKYO, lat: 64.15, lon: -21.94, timezone: "Atlantic/Reykjavik" };
 
 function locateRows(page) {
   return locateListItems(page, "Daily forecast");

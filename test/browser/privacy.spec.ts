@@ -27,9 +27,9 @@ const STANDARD_HEADER = /^(accept.*|connection|host|origin|referer|sec-.*|user-a
 const appRequests = [];
 const serverRequests = [];
 
-async function visitSetting(page, name, useScreen = async () => {}) {
+async function visitSetting(page, name, performActions = async () => {}) {
   await page.getByRole("button", { name }).click();
-  await useScreen();
+  await performActions();
   await pressButton(page, "Back");
 }
 

@@ -1,5 +1,6 @@
 import { getLocationKey } from "@/services/store/selectors";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
+import { openTab } from "../support/browser/controls";
 import { locateOnToday, swipeScene, tapScene } from "../support/browser/todayPage";
 import { buildWeatherReport } from "../support/reportFixtures";
 import { DENVER, NEWPORT, TOKYO, TROMSO } from "../support/seedPlaces";
@@ -64,6 +65,17 @@ test("the gesture hint shows only once", async ({ page, app }) => {
 
   await expect(locateOnToday(page, "overlay")).toBeVisible();
   await expect(page.getByTestId("gesture-hint")).toBeHidden();
+});
+
+test("the gesture hint does not expire while another tab is open", async ({ page, app }) => {
+  await app.open("/", { places: [NEWPORT], preferences: { gestureHintDismissed: false } });
+  await openTab(page, "Settings");
+  await page.getByRole("heading", { name: "Settings" }).waitFor();
+
+  await app.advanceClock(MINUTE_MS);
+  await openTab(page, "Today");
+
+  await expect(page.getByTestId("gesture-hint")).toBeVisible();
 });
 
 test("a widget's link opens its place", async ({ page, app }) => {

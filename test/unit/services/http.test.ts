@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import axios from "axios";
+import axios, { isCancel } from "axios";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { fetchJson } from "@/services/adapters/http";
 
@@ -18,7 +18,7 @@ beforeAll(async () => void (await once(slowServer.listen(0, "127.0.0.1"), "liste
 afterAll(() => void slowServer.close());
 
 test("a response that keeps arriving times out", async () => {
-  await expect(fetchSlowResponse({ timeoutMs: 200 })).rejects.toSatisfy(axios.isCancel);
+  await expect(fetchSlowResponse({ timeoutMs: 200 })).rejects.toSatisfy(isCancel);
 });
 
 test("the caller's signal cancels a request before its timeout", async () => {
@@ -26,7 +26,7 @@ test("the caller's signal cancels a request before its timeout", async () => {
   const request = fetchSlowResponse({ signal: controller.signal, timeoutMs: 600_000 });
   controller.abort();
 
-  await expect(request).rejects.toSatisfy(axios.isCancel);
+  await expect(request).rejects.toSatisfy(isCancel);
 });
 
 test("cookies are disabled", async () => {
