@@ -12,8 +12,8 @@ interface PlacePagerProps {
   activeIndex: number;
   pageWidth: number;
   tapLabel: string;
-  /** `isSettled` marks the page on which the pager last came to rest. */
-  renderPage: (place: Place, isSettled: boolean) => ReactNode;
+  /** `isIdle` marks the page on which the pager has come to rest and stayed. */
+  renderPage: (place: Place, isIdle: boolean) => ReactNode;
   onSelect: (place: Place) => void;
   onTap: () => void;
   onLongPress: () => void;
@@ -28,7 +28,7 @@ export function PlacePager({
   onSelect,
   ...pressProps
 }: PlacePagerProps) {
-  const { offset, settledIndex, dragPage, snapToActivePage } = usePagerOffset(
+  const { offset, settledIndex, idleIndex, dragPage, snapToActivePage } = usePagerOffset(
     activeIndex,
     pageWidth,
   );
@@ -55,7 +55,7 @@ export function PlacePager({
                 aria-hidden={index !== activeIndex}
                 style={[styles.page, { left: index * pageWidth, width: pageWidth }]}
               >
-                {renderPage(place, index === settledIndex)}
+                {renderPage(place, index === settledIndex && index === idleIndex)}
               </View>
             ),
         )}

@@ -55,13 +55,13 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
           onSelect={(place) => setActivePlace(place.id)}
           onTap={handleTap}
           onLongPress={handleLongPress}
-          renderPage={(place, isSettled) => (
+          renderPage={(place, isIdle) => (
             <PlacePage
               place={place}
               size={size}
               layout={layout}
               isActive={place === activePlace}
-              isAnimated={isSettled && isVisible}
+              isAnimated={isIdle && isVisible}
               isOverlayShown={isOverlayShown}
             />
           )}
