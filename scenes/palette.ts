@@ -12,13 +12,15 @@ import {
   type Oklab,
 } from "./light/color";
 import { getAtmosphere } from "./light/atmospheres";
-import { getLightColors, getLighting, type Lighting } from "./light/lighting";
+import { getKeyBlend, getLightColors, getLighting, type Lighting } from "./light/lighting";
 import { getSharedColors } from "./light/sharedColors";
 import { FACES, SHARED_SLOT_NAMES, type Face, type Material } from "./materials";
 import { getLandscape } from "./registry";
 
 const SNOW = parseHex("#fbfdff");
 const SNOW_COVER = 0.85;
+
+const lastPaletteBySceneId = new Map<SceneId, { key: string; palette: Palette }>();
 
 function formatOklab(color: Oklab): string {
   return formatHex(toRgb(color));
@@ -59,7 +61,15 @@ export function buildPalette(sceneId: SceneId, lighting: Lighting): Palette {
   return palette;
 }
 
-/** Returns the palette of `moment`, blended continuously by the sun's elevation. */
+/**
+ * Returns the palette of `moment`, blended continuously by the sun's elevation.
+ * While the light is constant, as by day and by night, it returns the same array.
+ */
 export function getScenePalette(sceneId: SceneId, moment: Moment, latitude: number): Palette {
-  return buildPalette(sceneId, getLighting(moment, latitude));
+  const lighting = getLighting(moment, latitude);
+  const key = JSON.stringify([getKeyBlend(lighting), lighting.atmosphereId, lighting.litSide]);
+  const cached = lastPaletteBySceneId.get(sceneId);
+  const palette = cached?.key === key ? cached.palette : buildPalette(sceneId, lighting);
+  lastPaletteBySceneId.set(sceneId, { key, palette });
+  return palette;
 }

@@ -1,6 +1,6 @@
 // What a renderer needs in order to play a drawing as separate still and moving views.
 import { toRadians } from "@/utils/math";
-import type { Drawing, Fall, Layer, Motion, Rect, SceneNumbers } from "./drawing";
+import type { Drawing, Fall, Layer, Motion, NumberName, Rect, SceneNumbers } from "./drawing";
 import { getBox, transformOutline } from "./kit/outline";
 import { createRect } from "./kit/primitives";
 import { getLayerState } from "./layerState";
@@ -27,6 +27,18 @@ export function groupLayers(layers: Layer[]): LayerGroup[] {
     else groups.push({ type: "still", layers: [layer] });
   });
   return groups;
+}
+
+/** Lists the numbers that the view of `group` depends on. */
+export function listNumberNames(group: LayerGroup): NumberName[] {
+  const layers = group.type === "moving" ? [group.layer] : group.layers;
+  const names = layers
+    .flatMap(({ x, y, rotationDeg, scaleX, scaleY, shapeIndex, opacities = [] }) =>
+      [x, y, rotationDeg, scaleX, scaleY, shapeIndex].concat(opacities),
+    )
+    .flatMap((binding) => binding?.name ?? []);
+  const isWindDriven = layers.some(({ motions }) => motions?.some((motion) => motion.isWindDriven));
+  return isWindDriven ? [...names, "windSlant"] : names;
 }
 
 /** Returns the motion of a fall at a slant, and the bounds that cover `drawing` throughout it. */

@@ -37,7 +37,7 @@ export function getLighting({ sun, moon, weather }: Moment, latitude: number): L
 }
 
 /** Each blend is centered on a phase threshold: -6°, 6° or 15°. */
-function getKeyBlend({ sunElevationDeg, isSunRising }: Lighting) {
+export function getKeyBlend({ sunElevationDeg, isSunRising }: Lighting) {
   const twilight = isSunRising ? "dawn" : "dusk";
   const createBlend = (start: SolarPhase, end: SolarPhase, startDeg: number, endDeg: number) => ({
     start,
