@@ -15,9 +15,8 @@ export function Badge({ text, testID }: { text: string; testID?: string }) {
 
 const styles = StyleSheet.create({
   badge: {
-    marginHorizontal: SPACING.md,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 6,
     borderRadius: 18,
     backgroundColor: "rgba(0, 0, 0, 0.66)",
   },

@@ -20,15 +20,17 @@ export function TodayFooter({ place }: { place: Place }) {
 
   return (
     <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {instant === null ? (
-        <GestureHint />
-      ) : (
-        <AppPressable onPress={() => setInstant(null)}>
-          <Badge text="Forecast · Back to now" />
-        </AppPressable>
-      )}
-      {dataAgeLabel !== null && <Badge testID="data-age" text={dataAgeLabel} />}
-      <View testID="footer-controls" style={styles.controls}>
+      {instant === null && <GestureHint />}
+      {/* Badges keep to the side, because the middle of the foreground shows the tide. */}
+      <View style={[styles.column, styles.badges]}>
+        {instant !== null && (
+          <AppPressable onPress={() => setInstant(null)} style={styles.backButton}>
+            <Badge text="Back to now" />
+          </AppPressable>
+        )}
+        {dataAgeLabel !== null && <Badge testID="data-age" text={dataAgeLabel} />}
+      </View>
+      <View style={[styles.column, styles.controls]}>
         <LookAheadStrip place={place} instant={instant} onChange={setInstant} />
         {weather && <AttributionLink attribution={weather.attribution} color="text" isStacked />}
       </View>
@@ -43,16 +45,10 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     alignItems: "center",
-    gap: SPACING.xs,
     pointerEvents: "box-none",
   },
-  controls: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    width: "100%",
-    maxWidth: MAX_COLUMN_WIDTH,
-    paddingHorizontal: SPACING.md,
-    opacity: 0.85,
-  },
+  column: { width: "100%", maxWidth: MAX_COLUMN_WIDTH, paddingHorizontal: SPACING.md },
+  badges: { alignItems: "flex-end", gap: SPACING.xs, pointerEvents: "box-none" },
+  backButton: { justifyContent: "flex-end" },
+  controls: { flexDirection: "row", alignItems: "center", gap: SPACING.md, opacity: 0.85 },
 });

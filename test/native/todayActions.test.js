@@ -18,7 +18,7 @@ beforeEach(() => bootApp(buildStorageEntries({ places: [NEWPORT, DENVER] })));
 test("a screen reader looks ahead", async () => {
   await performAction(await screen.findByRole("adjustable", { name: "Look ahead" }), "increment");
 
-  expect(screen.getByText("Forecast · Back to now")).toBeOnTheScreen();
+  expect(screen.getByText("Back to now")).toBeOnTheScreen();
 });
 
 test("a screen reader moves to the next place", async () => {
