@@ -1,6 +1,6 @@
 import { useRoute } from "expo-router";
 import { useNavigationState } from "expo-router/react-navigation";
-import { useMemo, type PropsWithChildren } from "react";
+import { useDeferredValue, useMemo, type PropsWithChildren } from "react";
 import type { StoreApi } from "zustand";
 import { RuntimeContext, useRuntime } from "./RuntimeContext";
 
@@ -13,6 +13,8 @@ export function TabRuntimeProvider({ children }: PropsWithChildren) {
   const runtime = useRuntime();
   const { key } = useRoute();
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  // Pausing re-renders the tab, so it waits until the next tab is painted.
+  const wasSelected = useDeferredValue(isSelected);
   const pausedRuntime = useMemo(
     () => ({
       ...runtime,
@@ -21,5 +23,9 @@ export function TabRuntimeProvider({ children }: PropsWithChildren) {
     }),
     [runtime],
   );
-  return <RuntimeContext value={isSelected ? runtime : pausedRuntime}>{children}</RuntimeContext>;
+  return (
+    <RuntimeContext value={isSelected || wasSelected ? runtime : pausedRuntime}>
+      {children}
+    </RuntimeContext>
+  );
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Place } from "@/almanac/places/place";
@@ -20,6 +20,8 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
   const { setActivePlace } = usePlaceActions();
   const updatePreferences = useUpdatePreferences();
   const isVisible = useIsScreenVisible();
+  // Deferred, so that another screen is painted before the scene's animations are paused.
+  const isPlaying = useDeferredValue(isVisible);
   const [isOverlayShown, setIsOverlayShown] = useState(true);
 
   const { width, height, fontScale } = useWindowDimensions();
@@ -61,7 +63,7 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
               size={size}
               layout={layout}
               isActive={place === activePlace}
-              isAnimated={isIdle && isVisible}
+              isAnimated={isIdle && isPlaying}
               isOverlayShown={isOverlayShown}
             />
           )}
