@@ -5,6 +5,7 @@ import {
   getVisibleBounds,
   getWindPlaybackRate,
   groupLayers,
+  listNumberNames,
 } from "@/scenes/playback";
 
 const DRAWING = { width: 100, height: 100 };
@@ -17,6 +18,21 @@ test("a moving layer separates groups of still layers", () => {
     { type: "moving", layer: MOVING },
     { type: "still", layers: [STILL] },
   ]);
+});
+
+test("a group depends on the numbers that its layers bind", () => {
+  const layers = [
+    { ...STILL, scaleY: bindNumber("tideLevel") },
+    { ...STILL, opacities: [bindNumber("darkness")] },
+  ];
+
+  expect(listNumberNames({ type: "still", layers })).toEqual(["tideLevel", "darkness"]);
+});
+
+test("a wind-driven layer depends on the wind", () => {
+  const layer = { ...STILL, motions: [{ isWindDriven: true }] };
+
+  expect(listNumberNames({ type: "moving", layer })).toEqual(["windSlant"]);
 });
 
 test("layers that fall at the same speed form one group", () => {
