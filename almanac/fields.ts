@@ -10,3 +10,5 @@ export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 /** The syntax of an IANA zone name. Resolving it is too slow for every stored record at start. */
 export const timezoneSchema = v.pipe(v.string(), v.regex(/^[A-Za-z][\w+-]*(\/[\w+-]+)*$/));
+
+export const httpUrlSchema = v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/));

@@ -1,5 +1,5 @@
 // Display text that the phone, the watch and the widgets share.
-import { formatDayAndTime, formatTime, type FormatOptions } from "@/utils/format";
+import { formatDayAndTime, formatPercent, formatTime, type FormatOptions } from "@/utils/format";
 import { MINUTE_MS } from "@/utils/time";
 import type { MoonState } from "./sky/moon";
 import type { SunTimes } from "./sky/sunTimes";
@@ -9,6 +9,9 @@ export const EXTREME_NAMES = { H: "High", L: "Low" } as const;
 export const WEATHER_UNAVAILABLE_TEXT = "Weather unavailable offline";
 export const TIDES_UNAVAILABLE_TEXT = "Tide predictions unavailable";
 export const NO_STATION_TEXT = "No U.S. tide station nearby";
+export const TIDE_DATUM_TEXT =
+  "NOAA predictions, relative to mean lower low water (MLLW). Not for navigation.";
+export const FOLLOW_APP_TEXT = "Follow app";
 
 /** Rounds to the nearest minute, as almanacs do; `formatTime` truncates, as clocks do. */
 export function formatEventTime(instant: number, options: FormatOptions): string {
@@ -35,7 +38,7 @@ export function describeSunTimes(
 
 /** Example: "Waxing gibbous 72%". */
 export function describeMoon({ name, illumination }: MoonState): string {
-  return `${name} ${Math.round(illumination * 100)}%`;
+  return `${name} ${formatPercent(illumination)}`;
 }
 
 /** Example: "Tide rising · High 5:12 PM". */

@@ -6,7 +6,7 @@ import {
   tideStationSchema,
   type NearbyStation,
 } from "@/almanac/tides/station";
-import { DAY_MS } from "@/utils/time";
+import { DAY_MS, getAgeMs } from "@/utils/time";
 import type { Services } from "./services";
 import { CACHE_KEY_PREFIX, decodeRecord, encodeRecord } from "./store/records";
 
@@ -17,9 +17,8 @@ const stationListSchema = v.object({ fetchTime: v.number(), stations: v.array(ti
 
 type StationList = v.InferOutput<typeof stationListSchema>;
 
-/** The age is absolute, so a list also expires after the clock is set back. */
 function isExpired({ fetchTime }: StationList): boolean {
-  return Math.abs(Date.now() - fetchTime) >= STATION_LIST_MAX_AGE_MS;
+  return getAgeMs(fetchTime, Date.now()) >= STATION_LIST_MAX_AGE_MS;
 }
 
 /** The cached list of tide stations. It is large, so it loads on demand and not with the store. */

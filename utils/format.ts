@@ -23,6 +23,11 @@ export function formatNumber(value: number, decimalCount = 0): string {
   return value < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
 }
 
+/** Example: "60%" for a `fraction` of 0.6. */
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 /** Example: "72°". */
 export function formatTemperature(tempC: number, { tempUnit }: Units): string {
   return `${formatNumber(convertTemperature(tempC, tempUnit))}°`;
@@ -58,6 +63,11 @@ export function formatDate(instant: number, { timezone }: FormatOptions): string
   return toZonedDateTime(instant, timezone).toFormat("ccc, LLL d");
 }
 
+/** Example: "Jan 7". */
+export function formatMonthAndDay(date: IsoDate): string {
+  return parseIsoDate(date).toFormat("LLL d");
+}
+
 /** Example: "Fri". */
 export function formatWeekday(date: IsoDate): string {
   return parseIsoDate(date).toFormat("ccc");
@@ -74,7 +84,7 @@ export function formatDayAndTime(instant: number, now: number, options: FormatOp
   if (date === today) return time;
   const isWithinWeek = date >= addDays(today, -6) && date <= addDays(today, 6);
   if (isWithinWeek) return `${formatWeekday(date)} ${time}`;
-  return `${parseIsoDate(date).toFormat("LLL d")}, ${time}`;
+  return `${formatMonthAndDay(date)}, ${time}`;
 }
 
 /** Example: "1 h 48 min". Rounds up, so a pending event is never "0 min" away. */

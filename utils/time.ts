@@ -8,6 +8,11 @@ export const DAY_MS = 24 * HOUR_MS;
 /** A calendar date as `yyyy-MM-dd`, with no zone. Lexicographic order is chronological order. */
 export type IsoDate = string;
 
+export interface TimeRange {
+  startTime: number;
+  endTime: number;
+}
+
 // The interface is English only; a fixed locale also keeps digits Latin on every device.
 const LOCALE = "en-US";
 
@@ -35,4 +40,9 @@ export function getDayStart(date: IsoDate, timezone: string): number {
 
 export function getLocalNoon(date: IsoDate, timezone: string): number {
   return parseIsoDate(date, timezone).set({ hour: 12 }).toMillis();
+}
+
+/** The age is absolute, so `time` also counts as old after the clock is set back. */
+export function getAgeMs(time: number, now: number): number {
+  return Math.abs(now - time);
 }

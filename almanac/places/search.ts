@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { latitudeSchema, longitudeSchema, timezoneSchema } from "../fields";
 
 export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 export const MAX_SEARCH_RESULT_COUNT = 5;
 
 /** The rule for search text, shared by the search form and the server. */

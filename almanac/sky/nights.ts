@@ -1,15 +1,10 @@
-import { addDays, getLocalDate } from "@/utils/time";
+import { addDays, getLocalDate, type TimeRange } from "@/utils/time";
 import type { Observer } from "./observer";
 import { getSunState, isSunUp } from "./sun";
 import { getSunTimes } from "./sunTimes";
 
-export interface TimeInterval {
-  startTime: number;
-  endTime: number;
-}
-
 /** Returns the sunrises and sunsets inside `interval`, in order. */
-function listSunEvents(observer: Observer, { startTime, endTime }: TimeInterval): number[] {
+function listSunEvents(observer: Observer, { startTime, endTime }: TimeRange): number[] {
   // At high latitudes a date's events can fall on the adjacent dates.
   const firstDate = addDays(getLocalDate(startTime, observer.timezone), -1);
   const lastDate = addDays(getLocalDate(endTime, observer.timezone), 1);
@@ -22,7 +17,7 @@ function listSunEvents(observer: Observer, { startTime, endTime }: TimeInterval)
 }
 
 /** Returns the parts of `interval` in which the sun is down: all of it in polar night. */
-export function listNights(observer: Observer, interval: TimeInterval): TimeInterval[] {
+export function listNights(observer: Observer, interval: TimeRange): TimeRange[] {
   const eventTimes = listSunEvents(observer, interval);
   return [interval.startTime, ...eventTimes]
     .map((startTime, index) => ({ startTime, endTime: eventTimes[index] ?? interval.endTime }))

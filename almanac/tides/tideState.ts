@@ -47,7 +47,7 @@ export function getUpcomingExtremes(report: TideReport, instant: number): TideEx
   return report.extremes.filter(({ time }) => time > instant).slice(0, UPCOMING_EXTREME_COUNT);
 }
 
-export function getTideLevel(report: TideReport, heightM: number): number {
+function getTideLevel(report: TideReport, heightM: number): number {
   const heightsM = report.extremes.map((extreme) => extreme.heightM);
   const minM = Math.min(...heightsM);
   const maxM = Math.max(...heightsM);

@@ -1,4 +1,4 @@
-/** Groups the condition codes that share an icon and a look in the scene. */
+/** Groups the condition codes that share an icon and a style in the scene. */
 export type ConditionKind = keyof typeof LABELS_BY_KIND | "unknown";
 
 export interface Condition {

@@ -1,5 +1,11 @@
 import * as v from "valibot";
-import { finiteNumberSchema, percentSchema, timestampSchema, timezoneSchema } from "../fields";
+import {
+  finiteNumberSchema,
+  httpUrlSchema,
+  percentSchema,
+  timestampSchema,
+  timezoneSchema,
+} from "../fields";
 
 const weatherReadingSchema = v.object({
   tempC: finiteNumberSchema,
@@ -37,8 +43,6 @@ const dailyForecastSchema = v.object({
   moonPhase: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
 });
 
-const httpUrlSchema = v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/));
-
 const attributionSchema = v.object({
   serviceName: v.string(),
   legalUrl: httpUrlSchema,
@@ -55,8 +59,6 @@ export const weatherReportSchema = v.object({
 });
 
 export type WeatherReading = v.InferOutput<typeof weatherReadingSchema>;
-export type WeatherSnapshot = v.InferOutput<typeof weatherSnapshotSchema>;
-export type HourlyForecast = v.InferOutput<typeof hourlyForecastSchema>;
 export type DailyForecast = v.InferOutput<typeof dailyForecastSchema>;
 export type Attribution = v.InferOutput<typeof attributionSchema>;
 export type WeatherReport = v.InferOutput<typeof weatherReportSchema>;

@@ -1,4 +1,4 @@
-import { getLocalDate, HOUR_MS, MINUTE_MS } from "@/utils/time";
+import { getAgeMs, getLocalDate, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import type { DailyForecast, WeatherReading, WeatherReport } from "./report";
 
 /** The most specific data that a report holds for an instant. Only "current" is observed. */
@@ -7,15 +7,14 @@ export type WeatherState =
 
 export const STALE_AGE_MS = 60 * MINUTE_MS;
 export const SNAPSHOT_MAX_AGE_MS = 90 * MINUTE_MS;
-export const FORECAST_DAY_COUNT = 5;
+const FORECAST_DAY_COUNT = 5;
 
 export function getFetchTime(report: WeatherReport): number {
   return Date.parse(report.current.fetchedAt);
 }
 
-/** The age is absolute, so a report also counts as old after the clock is set back. */
 export function getReportAgeMs(report: WeatherReport, instant: number): number {
-  return Math.abs(instant - getFetchTime(report));
+  return getAgeMs(getFetchTime(report), instant);
 }
 
 export function isReportStale(report: WeatherReport, instant: number): boolean {

@@ -3,7 +3,12 @@ import type { Observer } from "@/almanac/sky/observer";
 import { getSunTimes } from "@/almanac/sky/sunTimes";
 import { getCondition } from "@/almanac/weather/conditions";
 import type { DailyForecast } from "@/almanac/weather/report";
-import { formatTemperature, formatWeekday, type FormatOptions } from "@/utils/format";
+import {
+  formatMonthAndDay,
+  formatTemperature,
+  formatWeekday,
+  type FormatOptions,
+} from "@/utils/format";
 import { getLocalDate, parseIsoDate } from "@/utils/time";
 
 /** The text of one forecast row, with a `summary` of it for screen readers. */
@@ -14,7 +19,7 @@ export function getForecastLabels(
   options: FormatOptions,
 ) {
   const isToday = day.date === getLocalDate(now, observer.timezone);
-  const date = isToday ? "Today" : parseIsoDate(day.date).toFormat("LLL d");
+  const date = isToday ? "Today" : formatMonthAndDay(day.date);
   const high = formatTemperature(day.highC, options);
   const low = formatTemperature(day.lowC, options);
   // "No sunset today" becomes "No sunset" on the other days.

@@ -1,7 +1,8 @@
 import type { Place } from "@/almanac/places/place";
-import { SCENE_IDS, SCENE_NAMES } from "@/almanac/sceneId";
+import { SCENE_NAMES } from "@/almanac/sceneId";
 import { usePlaceActions } from "@/contexts/usePlaces";
 import { useSceneId } from "@/contexts/useReports";
+import { SCENE_OPTIONS } from "../forms/options";
 import { RadioField, type RadioOption } from "../forms/RadioField";
 
 export function PlaceSceneField({ place }: { place: Place }) {
@@ -9,7 +10,7 @@ export function PlaceSceneField({ place }: { place: Place }) {
   const autoSceneId = useSceneId({ ...place, sceneId: "auto" });
   const options: RadioOption<Place["sceneId"]>[] = [
     { value: "auto", label: "Auto", description: `Now ${SCENE_NAMES[autoSceneId]}` },
-    ...SCENE_IDS.map((sceneId) => ({ value: sceneId, label: SCENE_NAMES[sceneId] })),
+    ...SCENE_OPTIONS,
   ];
 
   return (

@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 import { MIN_AMBIENT_BRIGHTNESS } from "@/almanac/preferences";
 import { usePreference, useUpdatePreferences } from "@/contexts/usePreferences";
 import { usePreviewMoment } from "@/contexts/usePreviewMoment";
+import { formatPercent } from "@/utils/format";
 import { AppText } from "../AppText";
 import { FormScreen } from "../forms/FormScreen";
 import { SliderField } from "../forms/SliderField";
 import { Scene } from "../scene/Scene";
 import { COLORS, scaleSize } from "../theme";
 import { useColumnWidth } from "../useColumnWidth";
-import { describeBrightness } from "./settingLabels";
 
 const BRIGHTNESS_STEP = 0.05;
 const PREVIEW_HEIGHT = scaleSize(300);
@@ -35,7 +35,7 @@ export function BrightnessScreen() {
       <SliderField
         label="Ambient brightness"
         value={brightness}
-        valueText={describeBrightness(brightness)}
+        valueText={formatPercent(brightness)}
         min={MIN_AMBIENT_BRIGHTNESS}
         max={1}
         step={BRIGHTNESS_STEP}

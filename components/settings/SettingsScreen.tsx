@@ -1,11 +1,12 @@
 import { SCENE_NAMES } from "@/almanac/sceneId";
 import { usePreference } from "@/contexts/usePreferences";
+import { formatPercent } from "@/utils/format";
 import { AppText } from "../AppText";
 import { DISCLAIMER_TEXT } from "../disclaimer";
 import { LinkRow } from "../LinkRow";
 import { PurchaseSection } from "../purchase/PurchaseSection";
 import { Screen } from "../Screen";
-import { describeBrightness, describeUnits } from "./settingLabels";
+import { describeUnits } from "./settingLabels";
 
 export function SettingsScreen() {
   const units = describeUnits({
@@ -15,7 +16,7 @@ export function SettingsScreen() {
   });
   const clock = usePreference("clock24") ? "24-hour" : "12-hour";
   const sceneName = SCENE_NAMES[usePreference("defaultScene")];
-  const brightness = describeBrightness(usePreference("ambientBrightness"));
+  const brightness = formatPercent(usePreference("ambientBrightness"));
 
   return (
     <Screen isTab title="Settings">

@@ -4,8 +4,3 @@ import type { Units } from "@/utils/units";
 export function describeUnits({ tempUnit, speedUnit, heightUnit }: Units): string {
   return `°${tempUnit} · ${speedUnit} · ${heightUnit}`;
 }
-
-/** Example: "60%". */
-export function describeBrightness(brightness: number): string {
-  return `${Math.round(brightness * 100)}%`;
-}

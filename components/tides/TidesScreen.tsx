@@ -1,3 +1,4 @@
+import { TIDE_DATUM_TEXT } from "@/almanac/labels";
 import type { Place } from "@/almanac/places/place";
 import { getTideState } from "@/almanac/tides/tideState";
 import { useNow } from "@/contexts/useNow";
@@ -32,7 +33,7 @@ export function TidesScreen({ place }: { place: Place }) {
       <ExtremeList report={report} now={now} options={options} />
       <StationRow place={place} />
       <AppText variant="caption" color="secondaryText">
-        NOAA predictions, relative to mean lower low water (MLLW). Not for navigation.
+        {TIDE_DATUM_TEXT}
       </AppText>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { FOLLOW_APP_TEXT } from "@/almanac/labels";
 import {
   FOLLOW_APP,
   WIDGET_FAMILIES,
@@ -13,7 +14,7 @@ import { SelectField } from "../forms/SelectField";
 import { WidgetPreview } from "../glance/WidgetPreview";
 import { SPACING } from "../theme";
 
-const FOLLOW_OPTION = { value: FOLLOW_APP, label: "Follow app" } as const;
+const FOLLOW_OPTION = { value: FOLLOW_APP, label: FOLLOW_APP_TEXT } as const;
 const FOLLOW_PLACE_OPTION = { ...FOLLOW_OPTION, description: "The place shown on Today" };
 const FOLLOW_SCENE_OPTION = { ...FOLLOW_OPTION, description: "The place’s own scene" };
 const SIZE_OPTIONS = WIDGET_FAMILIES.map((value) => ({ value, label: WIDGET_FAMILY_NAMES[value] }));

@@ -1,3 +1,4 @@
+import { FOLLOW_APP_TEXT } from "@/almanac/labels";
 import type { Place } from "@/almanac/places/place";
 import { SCENE_NAMES } from "@/almanac/sceneId";
 import { FOLLOW_APP, type WidgetConfig } from "@/almanac/widgetConfig";
@@ -15,7 +16,7 @@ export function toSelection({ placeId, sceneId }: WidgetSource): Selection {
 
 /** Examples: "Newport · Desert", "Newport", "Follow app · Desert". */
 export function getWidgetName({ placeId, sceneId }: WidgetSource, places: Place[]): string {
-  const placeName = places.find(({ id }) => id === placeId)?.name ?? "Follow app";
+  const placeName = places.find(({ id }) => id === placeId)?.name ?? FOLLOW_APP_TEXT;
   return sceneId === FOLLOW_APP ? placeName : `${placeName} · ${SCENE_NAMES[sceneId]}`;
 }
 

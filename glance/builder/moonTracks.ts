@@ -1,6 +1,7 @@
 import { formatEventTime } from "@/almanac/labels";
 import { getIllumination, getMoonPhase, getMoonPhaseName } from "@/almanac/sky/moon";
 import { findNextSyzygy, getMoonRiseSet } from "@/almanac/sky/moonEvents";
+import { formatPercent } from "@/utils/format";
 import { DAY_MS, getLocalDate, MINUTE_MS } from "@/utils/time";
 import type { SpanTrack } from "../document";
 import type { BuildContext } from "./context";
@@ -47,7 +48,7 @@ function getMoonPhaseValues(instant: number): SpanValues {
   const phase = getMoonPhase(instant);
   return {
     moonName: getMoonPhaseName(phase),
-    moonPercent: `${Math.round(getIllumination(phase) * 100)}%`,
+    moonPercent: formatPercent(getIllumination(phase)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { WEATHER_UNAVAILABLE_TEXT } from "@/almanac/labels";
+import { TIDE_DATUM_TEXT, WEATHER_UNAVAILABLE_TEXT } from "@/almanac/labels";
 import { UPCOMING_EXTREME_COUNT } from "@/almanac/tides/tideState";
 import type { LayoutNode, Template } from "../layout";
 import { SYMBOLS } from "../symbols";
@@ -187,7 +187,7 @@ export const TIDES_PAGE = createPageLayout({
     createColumn({ when: "stationName", align: "start", spacing: 8 }, [
       createDetail("Station", "stationName"),
       createNote("Tap the graph, then turn the Digital Crown to move through time."),
-      createNote("NOAA predictions, relative to mean lower low water (MLLW). Not for navigation."),
+      createNote(TIDE_DATUM_TEXT),
     ]),
   ],
 });

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@/utils/time";
+import { HOUR_MS, MINUTE_MS, type TimeRange } from "@/utils/time";
 import type { GlanceContent, GlancePlace } from "../document";
 import { selectPlace, selectState } from "./selection";
 import { getLastMinute, toInstant } from "./values";
@@ -32,11 +32,6 @@ export interface Timeline {
   entries: TimelineEntry[];
   /** Halfway through the entries that may have a landscape, because WidgetKit can reload late. */
   reloadTime: number;
-}
-
-export interface TimeRange {
-  startTime: number;
-  endTime: number;
 }
 
 /** Returns each hour, the start of each timeline span and the place's end, ascending. */

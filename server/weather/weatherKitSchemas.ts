@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { finiteNumberSchema, timestampSchema } from "@/almanac/fields";
+import { finiteNumberSchema, httpUrlSchema, timestampSchema } from "@/almanac/fields";
 
 // WeatherKit's wire format, reduced to the fields in use. All units are metric.
 
@@ -21,7 +21,7 @@ const currentWeatherSchema = v.object({
   asOf: instantSchema,
   metadata: v.object({
     expireTime: v.optional(instantSchema),
-    attributionURL: v.fallback(v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/)), DEFAULT_LEGAL_URL),
+    attributionURL: v.fallback(httpUrlSchema, DEFAULT_LEGAL_URL),
   }),
 });
 

@@ -1,6 +1,6 @@
 import type { TideCurve } from "@/almanac/tides/report";
 import type { TideStation } from "@/almanac/tides/station";
-import { DAY_MS, MINUTE_MS, toZonedDateTime } from "@/utils/time";
+import { DAY_MS, getAgeMs, MINUTE_MS, toZonedDateTime } from "@/utils/time";
 import type { TideSource } from "../tideSource";
 import { fetchJson, hasErrorStatus } from "./http";
 import { parseCurve, parseExtremes, parseStations } from "./noaaParsers";
@@ -18,7 +18,7 @@ export function createNoaaTideSource(baseUrl: string): TideSource {
   let lastThrottleTime = -Infinity;
 
   async function sendRequest(path: string, params: object, timeoutMs?: number) {
-    if (Math.abs(Date.now() - lastThrottleTime) < THROTTLE_PAUSE_MS) {
+    if (getAgeMs(lastThrottleTime, Date.now()) < THROTTLE_PAUSE_MS) {
       throw new Error(`NOAA requests are paused for ${THROTTLE_PAUSE_MS} ms after HTTP 403`);
     }
     try {

@@ -1,6 +1,7 @@
 import pTimeout from "p-timeout";
 import { CURRENT_LOCATION_ID } from "@/almanac/places/placeRules";
 import type { LocationPermission } from "@/almanac/preferences";
+import { getAgeMs } from "@/utils/time";
 import type { Services } from "../services";
 import { deletePlace, setActivePlace, setCurrentPosition } from "../store/placeActions";
 import { updatePreferences } from "../store/preferenceActions";
@@ -39,7 +40,7 @@ export class LocationTracker {
 
   /** Requests a fix if permitted and the last one is at least `maxAgeMs` old. Never rejects. */
   async refreshPosition(maxAgeMs: number): Promise<void> {
-    const isDue = this.lastFixTime === null || Math.abs(Date.now() - this.lastFixTime) >= maxAgeMs;
+    const isDue = this.lastFixTime === null || getAgeMs(this.lastFixTime, Date.now()) >= maxAgeMs;
     if (!isDue || !this.isPermitted()) return;
 
     this.lastFixTime = null;

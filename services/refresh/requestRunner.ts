@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@/utils/time";
+import { getAgeMs, MINUTE_MS } from "@/utils/time";
 import type { AppStore } from "../store/state";
 
 const INITIAL_BACKOFF_MS = 15_000;
@@ -39,8 +39,7 @@ export class RequestRunner {
 
   private isInBackoff(key: string): boolean {
     const failure = this.failures.get(key);
-    // The absolute value ends the backoff when the clock is set back.
-    return failure !== undefined && Math.abs(Date.now() - failure.time) < failure.backoffMs;
+    return failure !== undefined && getAgeMs(failure.time, Date.now()) < failure.backoffMs;
   }
 
   private recordSuccess(key: string): void {

@@ -2,7 +2,7 @@
 import * as v from "valibot";
 import type { ReadError, Reports, StoredState } from "./state";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export const CACHE_KEY_PREFIX = "ebbsky/cache/";
 export const BACKUP_KEY_PREFIX = "ebbsky/backup/";

@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import { area, curveMonotoneX, line } from "d3-shape";
 import { EXTREME_NAMES } from "@/almanac/labels";
-import { listNights, type TimeInterval } from "@/almanac/sky/nights";
+import { listNights } from "@/almanac/sky/nights";
 import type { Observer } from "@/almanac/sky/observer";
 import type { TideExtreme, TideReport } from "@/almanac/tides/report";
 import { getTideHeightM } from "@/almanac/tides/tideState";
@@ -13,7 +13,15 @@ import {
   formatWeekday,
   type FormatOptions,
 } from "@/utils/format";
-import { addDays, getDayStart, getLocalDate, getLocalNoon, HOUR_MS, MINUTE_MS } from "@/utils/time";
+import {
+  addDays,
+  getDayStart,
+  getLocalDate,
+  getLocalNoon,
+  HOUR_MS,
+  MINUTE_MS,
+  type TimeRange,
+} from "@/utils/time";
 import { convertHeight } from "@/utils/units";
 
 export interface GraphInput {
@@ -43,7 +51,7 @@ const CURVE_BOTTOM_INSET = 26;
 const TICK_LABEL_WIDTH = 32;
 const EXTREME_LABEL_HALF_WIDTH = 25;
 
-function sampleHeights(report: TideReport, { startTime, endTime }: TimeInterval) {
+function sampleHeights(report: TideReport, { startTime, endTime }: TimeRange) {
   const samples: { time: number; heightM: number }[] = [];
   for (let time = startTime; time <= endTime; time += SAMPLE_STEP_MS) {
     const heightM = getTideHeightM(report, time);
@@ -70,7 +78,7 @@ function listHeightTicks(heightScale: Scale, { heightUnit }: FormatOptions) {
 }
 
 /** One tick at each local midnight, labeled with the day that it starts, and one at each noon. */
-function listTimeTicks(interval: TimeInterval, timeScale: Scale, options: FormatOptions) {
+function listTimeTicks(interval: TimeRange, timeScale: Scale, options: FormatOptions) {
   const { timezone, clock24 } = options;
   const lastDate = getLocalDate(interval.endTime, timezone);
   const ticks: { x: number; label: string; isDayStart: boolean }[] = [];
