@@ -90,15 +90,18 @@ export interface Shape {
 }
 
 /** A transform about the layer's origin. An absent field has its identity value. */
-export interface Keyframe {
-  /** Fraction of the duration, 0–1, ascending. */
-  at: number;
+export interface Pose {
   x?: number;
   y?: number;
   rotationDeg?: number;
   scaleX?: number;
   scaleY?: number;
   opacity?: number;
+}
+
+export interface Keyframe extends Pose {
+  /** Fraction of the duration, 0–1, ascending. */
+  progress: number;
 }
 
 /** An endless animation. Only the phone plays it; a still renderer ignores it. */

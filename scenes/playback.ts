@@ -50,8 +50,8 @@ export function getFallPlayback(
   const x = Math.round(-fall.distance * Math.sin(toRadians(slantDeg)));
   const y = Math.round(fall.distance * Math.cos(toRadians(slantDeg)));
   const keyframes = Array.from({ length: FALLS_PER_ITERATION }).flatMap((_, index) => [
-    { at: index / FALLS_PER_ITERATION + JUMP_FRACTION },
-    { at: (index + 1) / FALLS_PER_ITERATION, x, y },
+    { progress: index / FALLS_PER_ITERATION + JUMP_FRACTION },
+    { progress: (index + 1) / FALLS_PER_ITERATION, x, y },
   ]);
   return {
     motion: { durationMs: fall.durationMs * FALLS_PER_ITERATION, easing: "linear", keyframes },

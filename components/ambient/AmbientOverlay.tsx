@@ -5,11 +5,11 @@ import type { Place } from "@/almanac/places/place";
 import { useFormatOptions } from "@/contexts/usePreferences";
 import { useIsWeatherUnreachable } from "@/contexts/useReports";
 import { formatDate, formatTime } from "@/utils/format";
+import { OverlayText } from "../overlay/OverlayText";
+import { TideLine } from "../overlay/TideLine";
+import { useDataAgeLabel } from "../overlay/useDataAgeLabel";
+import { describeCondition, describeTemperature } from "../overlay/weatherLabels";
 import { SPACING } from "../theme";
-import { OverlayText } from "../today/OverlayText";
-import { TideLine } from "../today/TideLine";
-import { useDataAgeLabel } from "../today/useDataAgeLabel";
-import { describeCondition, describeTemperature } from "../today/weatherLabels";
 import { getOverlayShift, MAX_SHIFT, type AmbientLayout } from "./ambientLayout";
 
 interface AmbientOverlayProps {

@@ -1,9 +1,8 @@
 import type { EdgeInsets } from "react-native-safe-area-context";
 import type { Rect } from "@/scenes/drawing";
-import { clamp } from "@/utils/math";
 import { MINUTE_MS } from "@/utils/time";
+import { getOverlayTextScale } from "../overlay/textScale";
 import { scaleSize, SPACING } from "../theme";
-import { MAX_OVERLAY_FONT_SCALE } from "../today/overlayLayout";
 import type { Size } from "../useLayoutSize";
 
 /** The overlay moves within a square of this side, to prevent burn-in. */
@@ -21,7 +20,7 @@ export interface AmbientLayout {
 
 export function getAmbientLayout(size: Size, insets: EdgeInsets, fontScale: number): AmbientLayout {
   const clockFontSize = Math.round(Math.min(size.width, size.height, 640) * 0.25);
-  const textScale = clamp(fontScale, 1, MAX_OVERLAY_FONT_SCALE);
+  const textScale = getOverlayTextScale(fontScale);
   const x = insets.left + SPACING.lg;
   const preferredWidth = Math.max(clockFontSize * 3.2, scaleSize(300) * textScale) + MAX_SHIFT;
   const region = {

@@ -1,7 +1,8 @@
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { EmptyState } from "../EmptyState";
 import { TextButton } from "../TextButton";
 import { COLORS, MAX_COLUMN_WIDTH, SPACING } from "../theme";
+import { AppModal } from "./AppModal";
 
 interface ConfirmDialogProps {
   title: string;
@@ -12,7 +13,7 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** A full-screen question before a destructive action. It is open for as long as it is mounted. */
+/** A full-screen question before a destructive action. */
 export function ConfirmDialog({
   title,
   description,
@@ -22,13 +23,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      animationType="fade"
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onCancel}
-    >
+    <AppModal label={title} onClose={onCancel}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
@@ -39,7 +34,7 @@ export function ConfirmDialog({
           <TextButton label={cancelLabel} color="accent" onPress={onCancel} />
         </EmptyState>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,13 +1,11 @@
 import closeIcon from "@iconify-icons/ic/baseline-close";
 import selectIcon from "@iconify-icons/ic/baseline-unfold-more";
 import { useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { AppPressable } from "../AppPressable";
-import { AppText } from "../AppText";
-import { Icon } from "../Icon";
+import { ButtonRow } from "../ButtonRow";
 import { Screen } from "../Screen";
-import { scaleSize } from "../theme";
+import { AppModal } from "./AppModal";
 import { OptionButton } from "./OptionButton";
 import type { RadioOption } from "./RadioField";
 
@@ -36,23 +34,14 @@ export function SelectField<Value extends string>({
 
   return (
     <>
-      <AppPressable onPress={() => setIsOpen(true)} style={styles.field}>
-        <View style={styles.text}>
-          <AppText variant="label" color="secondaryText">
-            {label}
-          </AppText>
-          <AppText variant="title">{selectedOption?.label}</AppText>
-        </View>
-        <Icon source={selectIcon} size={scaleSize(26)} color="secondaryText" />
-      </AppPressable>
+      <ButtonRow
+        label={label}
+        title={selectedOption?.label ?? ""}
+        icon={selectIcon}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Modal
-          aria-label={label}
-          transparent
-          animationType="fade"
-          supportedOrientations={["portrait", "landscape"]}
-          onRequestClose={closeList}
-        >
+        <AppModal label={label} onClose={closeList}>
           {/* A modal is a separate native window, with its own insets. */}
           <SafeAreaProvider>
             <Screen
@@ -73,13 +62,8 @@ export function SelectField<Value extends string>({
               </View>
             </Screen>
           </SafeAreaProvider>
-        </Modal>
+        </AppModal>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexDirection: "row", alignItems: "center" },
-  text: { flex: 1 },
-});

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 import Animated, { type CSSAnimationKeyframes, type CSSStyle } from "react-native-reanimated";
 import type { Keyframe, Motion } from "@/scenes/drawing";
+import { getPoseStyle } from "./poseStyle";
 
 interface MotionViewProps {
   motion: Motion;
@@ -12,29 +13,12 @@ interface MotionViewProps {
   children: ReactNode;
 }
 
-function toKeyframeStyle({
-  x = 0,
-  y = 0,
-  rotationDeg = 0,
-  scaleX = 1,
-  scaleY = 1,
-  opacity = 1,
-}: Keyframe) {
-  return {
-    opacity,
-    transform: [
-      { translateX: x },
-      { translateY: y },
-      { rotate: `${rotationDeg}deg` },
-      { scaleX },
-      { scaleY },
-    ],
-  };
-}
-
 function toAnimationKeyframes(keyframes: Keyframe[]): CSSAnimationKeyframes<ViewStyle> {
   return Object.fromEntries(
-    keyframes.map((keyframe) => [`${(keyframe.at * 100).toFixed(3)}%`, toKeyframeStyle(keyframe)]),
+    keyframes.map((keyframe) => [
+      `${(keyframe.progress * 100).toFixed(3)}%`,
+      getPoseStyle(keyframe),
+    ]),
   );
 }
 

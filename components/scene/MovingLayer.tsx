@@ -6,6 +6,7 @@ import { getLayerState } from "@/scenes/layerState";
 import { getWindPlaybackRate } from "@/scenes/playback";
 import { MotionView } from "./MotionView";
 import { PaletteContext } from "./PaletteContext";
+import { getPoseStyle } from "./poseStyle";
 import { ShapeView } from "./ShapeView";
 
 interface AnimatedShapesProps {
@@ -56,8 +57,8 @@ const AnimatedShapes = memo(function AnimatedShapes(props: AnimatedShapesProps) 
 
 /** A layer in a view of its own size, which the compositor moves without redrawing it. */
 export function MovingLayer({ layer, numbers, isPlaying }: MovingLayerProps) {
-  const { x, y, rotationDeg, scaleX, scaleY, opacity } = getLayerState(layer, numbers);
-  if (opacity === 0) return null;
+  const state = getLayerState(layer, numbers);
+  if (state.opacity === 0) return null;
 
   const { bounds } = layer;
   const placement = {
@@ -65,15 +66,8 @@ export function MovingLayer({ layer, numbers, isPlaying }: MovingLayerProps) {
     top: bounds.y,
     width: bounds.width,
     height: bounds.height,
-    opacity,
     transformOrigin: getTransformOrigin(bounds),
-    transform: [
-      { translateX: x },
-      { translateY: y },
-      { rotate: `${rotationDeg}deg` },
-      { scaleX },
-      { scaleY },
-    ],
+    ...getPoseStyle(state),
   };
   return (
     <View style={[styles.layer, placement]}>

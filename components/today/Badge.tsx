@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { OverlayText } from "../overlay/OverlayText";
 import { SPACING } from "../theme";
-import { OverlayText } from "./OverlayText";
 
 /** A short status on its own dark background, legible over any part of a scene. */
 export function Badge({ text, testID }: { text: string; testID?: string }) {

@@ -6,10 +6,10 @@ import type { Place } from "@/almanac/places/place";
 import { getDisplayedSunTimes } from "@/almanac/sky/sunTimes";
 import { useFormatOptions } from "@/contexts/usePreferences";
 import { formatDate, formatTime } from "@/utils/format";
+import { OverlayText } from "../overlay/OverlayText";
+import { TideLine } from "../overlay/TideLine";
 import { SPACING } from "../theme";
 import type { OverlayLayout } from "./overlayLayout";
-import { OverlayText } from "./OverlayText";
-import { TideLine } from "./TideLine";
 import { WeatherSummary } from "./WeatherSummary";
 
 // A longer name needs the smaller type to fit on one line.

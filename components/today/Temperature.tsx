@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { WeatherState } from "@/almanac/weather/weatherState";
 import type { Units } from "@/utils/units";
 import { AppText } from "../AppText";
-import { describeTemperature } from "./weatherLabels";
+import { describeTemperature } from "../overlay/weatherLabels";
 
 // Fractions of `height`.
 const FONT_SIZE_RATIO = 0.93;

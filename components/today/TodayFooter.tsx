@@ -5,12 +5,12 @@ import type { Place } from "@/almanac/places/place";
 import { useReports } from "@/contexts/useReports";
 import { AppPressable } from "../AppPressable";
 import { AttributionLink } from "../AttributionLink";
+import { useDataAgeLabel } from "../overlay/useDataAgeLabel";
 import { MAX_COLUMN_WIDTH, SPACING } from "../theme";
 import { Badge } from "./Badge";
 import { GestureHint } from "./GestureHint";
 import { LookAheadContext } from "./LookAheadProvider";
 import { LookAheadStrip } from "./LookAheadStrip";
-import { useDataAgeLabel } from "./useDataAgeLabel";
 
 export function TodayFooter({ place }: { place: Place }) {
   const { instant, setInstant } = use(LookAheadContext);

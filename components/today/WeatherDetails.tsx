@@ -6,8 +6,8 @@ import type { WeatherState } from "@/almanac/weather/weatherState";
 import { formatWind } from "@/utils/format";
 import type { Units } from "@/utils/units";
 import { Icon, type IconSource } from "../Icon";
+import { OverlayText } from "../overlay/OverlayText";
 import { scaleSize, SPACING } from "../theme";
-import { OverlayText } from "./OverlayText";
 
 function Detail({ icon, label, value }: { icon: IconSource; label: string; value: string }) {
   return (

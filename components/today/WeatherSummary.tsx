@@ -8,11 +8,11 @@ import { useFormatOptions } from "@/contexts/usePreferences";
 import { useIsWeatherUnreachable } from "@/contexts/useReports";
 import { getConditionIcon } from "../conditionIcons";
 import { Icon } from "../Icon";
+import { OverlayText } from "../overlay/OverlayText";
+import { describeCondition } from "../overlay/weatherLabels";
 import { SPACING } from "../theme";
-import { OverlayText } from "./OverlayText";
 import { Temperature } from "./Temperature";
 import { WeatherDetails } from "./WeatherDetails";
-import { describeCondition } from "./weatherLabels";
 
 const ICON_SIZE_RATIO = 0.85;
 

@@ -1,11 +1,8 @@
 import type { EdgeInsets } from "react-native-safe-area-context";
 import type { Rect } from "@/scenes/drawing";
-import { clamp } from "@/utils/math";
+import { getOverlayTextScale } from "../overlay/textScale";
 import { scaleSize, SPACING } from "../theme";
 import type { Size } from "../useLayoutSize";
-
-/** Text over the scene cannot scroll, so it follows the system text size only this far. */
-export const MAX_OVERLAY_FONT_SCALE = 1.5;
 
 // The extent of the text rows other than the temperature, at the default text size.
 const TEXT_WIDTH = scaleSize(340);
@@ -23,7 +20,7 @@ export interface OverlayLayout {
 }
 
 export function getOverlayLayout(size: Size, insets: EdgeInsets, fontScale: number): OverlayLayout {
-  const textScale = clamp(fontScale, 1, MAX_OVERLAY_FONT_SCALE);
+  const textScale = getOverlayTextScale(fontScale);
   const isWide = size.width > size.height;
   const width = Math.min(TEXT_WIDTH * textScale, size.width - 2 * SPACING.sm);
   const temperatureHeight = scaleSize(size.height < COMPACT_HEIGHT ? 56 : 90);

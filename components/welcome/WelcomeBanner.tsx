@@ -2,10 +2,10 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getMoment } from "@/almanac/moment";
+import { FooterScrim } from "../overlay/FooterScrim";
+import { OverlayText } from "../overlay/OverlayText";
 import { Scene } from "../scene/Scene";
 import { scaleSize, SPACING } from "../theme";
-import { FooterScrim } from "../today/FooterScrim";
-import { OverlayText } from "../today/OverlayText";
 import type { Size } from "../useLayoutSize";
 
 // No place is known yet, so the cover picture is a fixed sunrise on the Oregon coast.

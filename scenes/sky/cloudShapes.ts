@@ -20,12 +20,13 @@ export function createBillows(line: Point[], random: Random, bulge: number): Poi
 
 /** A heap of billows with thin tails, on a flat base centered on `base`. */
 export function createCumulus(base: Point, width: number, height: number, random: Random): Outline {
-  const peakAt = random(0.36, 0.62);
+  const peakFraction = random(0.36, 0.62);
   const left = base.x - width / 2;
   const crest: Point[] = [];
   let fraction = 0.1;
   while (fraction < 0.92) {
-    const distance = (fraction - peakAt) / (fraction < peakAt ? peakAt : 1 - peakAt);
+    const distance =
+      (fraction - peakFraction) / (fraction < peakFraction ? peakFraction : 1 - peakFraction);
     const profile = Math.exp(-4.2 * distance * distance);
     crest.push({ x: left + width * fraction, y: base.y - height * profile * random(0.62, 0.88) });
     // Large and small billows alternate, and both are largest at the peak.

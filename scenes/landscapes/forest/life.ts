@@ -31,14 +31,14 @@ const GRAZING_MOTION: Motion = {
   durationMs: 15_000,
   easing: "ease-in-out",
   keyframes: [
-    { at: 0 },
-    { at: 0.12, rotationDeg: 4 },
-    { at: 0.24 },
-    { at: 0.36, rotationDeg: 5 },
-    { at: 0.5 },
-    { at: 0.6, rotationDeg: 62 },
-    { at: 0.85, rotationDeg: 58 },
-    { at: 1 },
+    { progress: 0 },
+    { progress: 0.12, rotationDeg: 4 },
+    { progress: 0.24 },
+    { progress: 0.36, rotationDeg: 5 },
+    { progress: 0.5 },
+    { progress: 0.6, rotationDeg: 62 },
+    { progress: 0.85, rotationDeg: 58 },
+    { progress: 1 },
   ],
 };
 
