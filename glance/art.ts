@@ -21,11 +21,11 @@ export interface GlancePalette {
 
 /** Each text region covers the text that the crop's layouts put there. */
 export const SCENE_FRAMES = {
-  watch: { width: 162, height: 197, textRegions: [{ x: 0, y: 0, width: 162, height: 87 }] },
+  watch: { width: 162, height: 197, textRegion: { x: 0, y: 0, width: 162, height: 87 } },
   smartStack: { width: 58, height: 70 },
-  small: { width: 158, height: 158, textRegions: [{ x: 0, y: 0, width: 158, height: 78 }] },
-  medium: { width: 338, height: 158, textRegions: [{ x: 0, y: 0, width: 136, height: 122 }] },
-  large: { width: 338, height: 262, textRegions: [{ x: 0, y: 0, width: 338, height: 102 }] },
+  small: { width: 158, height: 158, textRegion: { x: 0, y: 0, width: 158, height: 78 } },
+  medium: { width: 338, height: 158, textRegion: { x: 0, y: 0, width: 136, height: 122 } },
+  large: { width: 338, height: 262, textRegion: { x: 0, y: 0, width: 338, height: 102 } },
 } satisfies Record<string, Omit<Frame, "detail">>;
 
 const MOON_DRAWING = buildMoonDrawing(100);

@@ -2,13 +2,12 @@ import { clamp } from "@/utils/math";
 import type { Frame, Rect } from "./drawing";
 import { STAGE_HEIGHT, STAGE_WIDTH, type Landscape } from "./landscape";
 
-/** The text regions of a frame, by how the picture makes room for them. */
+/** The text region of a frame, classified by its effect on the crop. At most one is present. */
 export interface TextLayout {
   /** Text that leaves room for the whole landscape below it. */
   header?: Rect;
   /** Text that is too tall to be a header. The subject moves to its right. */
   sidebar?: Rect;
-  footer?: Rect;
 }
 
 /** How a frame shows the stage. Rectangles are in stage units. */
@@ -47,13 +46,11 @@ function getHeightWithHeader(subject: Rect, frame: Frame, header: Rect): number 
   return (groundHeight + HEADER_CLEARANCE[frame.detail]) / (1 - headerFraction);
 }
 
-function classifyTextRegions(subject: Rect, frame: Frame): TextLayout {
-  const { width, height, textRegions = [] } = frame;
-  const footer = textRegions.find((region) => region.y >= height / 2);
-  const upper = textRegions.find((region) => region.y < height / 2);
-  const isHeader =
-    upper && (getHeightWithHeader(subject, frame, upper) * width) / height <= STAGE_WIDTH;
-  return isHeader ? { header: upper, footer } : { sidebar: upper, footer };
+function classifyTextRegion(subject: Rect, frame: Frame): TextLayout {
+  const { width, height, textRegion } = frame;
+  if (!textRegion) return {};
+  const viewWidth = (getHeightWithHeader(subject, frame, textRegion) * width) / height;
+  return viewWidth <= STAGE_WIDTH ? { header: textRegion } : { sidebar: textRegion };
 }
 
 function getView(subject: Rect, frame: Frame, { header, sidebar }: TextLayout): Rect {
@@ -89,7 +86,7 @@ function getSkyBand(view: Rect, horizonY: number, { header, sidebar }: TextLayou
 }
 
 export function getCrop({ subject, horizonY }: Landscape, frame: Frame): Crop {
-  const frameText = classifyTextRegions(subject, frame);
+  const frameText = classifyTextRegion(subject, frame);
   const view = getView(subject, frame, frameText);
   const scale = frame.height / view.height;
   const toStageRect = (region?: Rect) =>
@@ -102,7 +99,6 @@ export function getCrop({ subject, horizonY }: Landscape, frame: Frame): Crop {
   const text = {
     header: toStageRect(frameText.header),
     sidebar: toStageRect(frameText.sidebar),
-    footer: toStageRect(frameText.footer),
   };
   return { view, scale, text, skyBand: getSkyBand(view, horizonY, text) };
 }

@@ -155,6 +155,6 @@ export interface Frame {
   height: number;
   /** "glance" (watch, widgets) omits motion and detail below one pixel. */
   detail: "full" | "glance";
-  /** Where white text will lie. The composition avoids these areas and darkens them to 4.5:1. */
-  textRegions?: Rect[];
+  /** Where white text will lie. The composition avoids this area and darkens it to 4.5:1. */
+  textRegion?: Rect;
 }

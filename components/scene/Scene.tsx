@@ -39,9 +39,8 @@ export const Scene = memo(function Scene(props: SceneProps) {
   if (isAnimated && !hasAnimated) setHasAnimated(true);
   if (width <= 0 || height <= 0) return null;
 
-  const textRegions = textRegion && [textRegion];
   const picture = {
-    drawing: getSceneDrawing(sceneId, { width, height, detail: "full", textRegions }),
+    drawing: getSceneDrawing(sceneId, { width, height, detail: "full", textRegion }),
     palette: getScenePalette(sceneId, moment, latitude),
     numbers: { ...getSceneNumbers(moment, latitude), ...(isTextHidden && NO_SCRIMS) },
   };

@@ -44,9 +44,9 @@ export function getDateRegion({ width, height }: Size): Rect {
 export function getWallpaperFrame(sizePx: Size, hasDate: boolean): Frame {
   const size = { width: (FRAME_HEIGHT * sizePx.width) / sizePx.height, height: FRAME_HEIGHT };
   if (size.width >= size.height) {
-    return { ...size, detail: "full", textRegions: hasDate ? [getDateRegion(size)] : [] };
+    return { ...size, detail: "full", textRegion: hasDate ? getDateRegion(size) : undefined };
   }
   const headerHeight = hasDate ? CLOCK_BOTTOM + DATE_SIZE.height : CLOCK_BOTTOM;
   const header = { x: 0, y: 0, width: size.width, height: headerHeight };
-  return { ...size, detail: "full", textRegions: [header] };
+  return { ...size, detail: "full", textRegion: header };
 }

@@ -39,7 +39,7 @@ export const SAMPLE_LIGHTS = Object.keys(SAMPLE_SUNS) as SampleLight[];
 /** `textWidth` and `textHeight` are the fractions of the frame that text covers, from its top left. */
 function createFrame(width: number, height: number, textWidth = 0, textHeight = 0): Frame {
   const region = { x: 0, y: 0, width: textWidth * width, height: textHeight * height };
-  return { width, height, detail: "full", textRegions: textWidth > 0 ? [region] : [] };
+  return { width, height, detail: "full", textRegion: textWidth > 0 ? region : undefined };
 }
 
 function toGlanceFrame(frame: Omit<Frame, "detail">): Frame {

@@ -24,13 +24,13 @@ export function formatSheetSvg(
   let sheetWidth = 0;
   let sheetHeight = 0;
   const groups = samples.map((sample, index) => {
-    const { width, height, textRegions = [] } = SAMPLE_FRAMES[sample.crop];
+    const { width, height, textRegion } = SAMPLE_FRAMES[sample.crop];
     if (x > GAP && x + width > maxWidth) {
       x = GAP;
       y = sheetHeight;
     }
-    const outlines = showsTextRegions ? textRegions.map(formatRegionOutline).join("") : "";
-    const group = `<g transform="translate(${x} ${y})">${formatSampleSvg(sample, `sample${index}`)}${outlines}</g>`;
+    const outline = showsTextRegions && textRegion ? formatRegionOutline(textRegion) : "";
+    const group = `<g transform="translate(${x} ${y})">${formatSampleSvg(sample, `sample${index}`)}${outline}</g>`;
     x += width + GAP;
     sheetWidth = Math.max(sheetWidth, x);
     sheetHeight = Math.max(sheetHeight, y + height + GAP);

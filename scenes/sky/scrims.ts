@@ -1,9 +1,9 @@
 // The gradients that give white text 4.5:1 over every pixel of a text region.
 import { lerp } from "@/utils/math";
 import type { Canvas } from "../canvas";
-import type { Rect, Slot } from "../drawing";
-import { bindConstant, bindNumber, bindOpacity } from "../kit/bindings";
-import { createHorizontalGradient, createVerticalGradient } from "../kit/paint";
+import type { Rect } from "../drawing";
+import { bindNumber, bindOpacity } from "../kit/bindings";
+import { createHorizontalGradient } from "../kit/paint";
 import { createRect } from "../kit/primitives";
 import { SLOTS } from "../materials";
 import { drawHeaderSky } from "./skyGradient";
@@ -11,13 +11,10 @@ import { drawHeaderSky } from "./skyGradient";
 // Eased at both ends, where a linear ramp would show an edge.
 const FALLOFF = [1, 0.91, 0.7, 0.45, 0.24, 0.1, 0.025, 0];
 const SIDEBAR_FADE_WIDTH = 300;
-const FOOTER_FADE_HEIGHT = 100;
-/** Enough for white under the palest `shadow` color. */
-const FOOTER_OPACITY = 0.62;
 
-function createScrimStops(slot: Slot, fadeStart: number) {
+function createScrimStops(fadeStart: number) {
   return FALLOFF.map((opacity, index) => ({
-    slot,
+    slot: SLOTS.scrim,
     opacity,
     offset: lerp(fadeStart, 1, index / (FALLOFF.length - 1)),
   }));
@@ -42,28 +39,14 @@ function drawSidebarScrim(canvas: Canvas, region: Rect): void {
   const { x, y, height } = canvas.view;
   const uniformWidth = region.x + region.width - x;
   const width = uniformWidth + SIDEBAR_FADE_WIDTH;
-  const stops = createScrimStops(SLOTS.scrim, uniformWidth / width);
+  const stops = createScrimStops(uniformWidth / width);
   canvas.addLayer({ opacities: [bindNumber("scrimOpacity")] }, () =>
     canvas.fill(createRect(x, y, width, height), createHorizontalGradient(x, x + width, stops)),
   );
 }
 
-function drawFooterScrim(canvas: Canvas, region: Rect): void {
-  const { view } = canvas;
-  const top = region.y - FOOTER_FADE_HEIGHT;
-  const bottom = view.y + view.height;
-  const stops = createScrimStops(SLOTS.shadow, (bottom - region.y) / (bottom - top));
-  canvas.addLayer({ opacities: [bindConstant(FOOTER_OPACITY)] }, () =>
-    canvas.fill(
-      createRect(view.x, top, view.width, bottom - top),
-      createVerticalGradient(bottom, top, stops),
-    ),
-  );
-}
-
 export function drawScrims(canvas: Canvas): void {
-  const { header, sidebar, footer } = canvas.text;
+  const { header, sidebar } = canvas.text;
   if (header) drawHeaderScrim(canvas);
   if (sidebar) drawSidebarScrim(canvas, sidebar);
-  if (footer) drawFooterScrim(canvas, footer);
 }

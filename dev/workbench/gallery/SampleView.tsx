@@ -41,7 +41,7 @@ export function SampleView({ sample, isTimeLapse }: SampleViewProps) {
       moon: getMoonState(OBSERVER, instant),
     }),
   };
-  const { width, height, detail, textRegions } = SAMPLE_FRAMES[sample.crop];
+  const { width, height, detail, textRegion } = SAMPLE_FRAMES[sample.crop];
   if (detail === "glance") return <DrawingView {...getSamplePicture(sample, moment)} />;
   return (
     <Scene
@@ -50,7 +50,7 @@ export function SampleView({ sample, isTimeLapse }: SampleViewProps) {
       latitude={SAMPLE_LATITUDE}
       width={width}
       height={height}
-      textRegion={textRegions?.[0]}
+      textRegion={textRegion}
       isAnimated
     />
   );

@@ -17,7 +17,7 @@ function measureMinContrast({ artId, crop, paletteKey, numbers }) {
     palette: palette.colors,
     numbers: { ...numbers, ...palette.numbers },
   };
-  return getMinWhiteContrast(renderPixels(picture, SCENE_FRAMES[crop].textRegions[0]));
+  return getMinWhiteContrast(renderPixels(picture, SCENE_FRAMES[crop].textRegion));
 }
 
 test.each([

@@ -13,7 +13,7 @@ const MIN_CONTRAST = 4.5;
 
 /** Returns the lowest contrast between white and any pixel of the sample's text region. */
 function measureMinContrast(sample) {
-  const region = SAMPLE_FRAMES[sample.crop].textRegions[0];
+  const region = SAMPLE_FRAMES[sample.crop].textRegion;
   return getMinWhiteContrast(renderPixels(getSamplePicture(sample), region));
 }
 

@@ -72,7 +72,7 @@ describe("a frame of any size, with text of any size,", () => {
       width,
       height,
       detail: "full",
-      textRegions: [{ x: 0, y: 0, width: width * textWidth, height: height * textHeight }],
+      textRegion: { x: 0, y: 0, width: width * textWidth, height: height * textHeight },
     }));
 
   test("shows nothing beyond the sides of the stage", () => {
