@@ -9,7 +9,7 @@ const SEARCH_DEBOUNCE_MS = 400;
 export type PlaceSearch =
   | { status: "invalid"; message: string }
   | { status: "pending" }
-  | { status: "failed"; retry: (() => void) | null }
+  | { status: "failed"; retryRequest: (() => void) | null }
   | { status: "done"; query: string; results: SearchResult[] };
 
 /** Searches for `text` once it is valid and has not changed for 400 ms. */
@@ -17,12 +17,12 @@ export function usePlaceSearch(text: string): PlaceSearch {
   const { geocoder } = useRuntime().services;
   const parsedText = v.safeParse(searchQuerySchema, text);
   const [query] = useDebounce(parsedText.success ? parsedText.output : null, SEARCH_DEBOUNCE_MS);
-  const { data, hasFailed, retry } = useRequest(
+  const { data, hasFailed, retryRequest } = useRequest(
     ["places", query],
     query === null ? null : (signal) => geocoder.searchPlaces(query, signal),
   );
 
-  if (hasFailed) return { status: "failed", retry: query === null ? null : retry };
+  if (hasFailed) return { status: "failed", retryRequest: query === null ? null : retryRequest };
   if (!parsedText.success) return { status: "invalid", message: parsedText.issues[0].message };
   if (query === null || data === undefined) return { status: "pending" };
   return { status: "done", query, results: data };

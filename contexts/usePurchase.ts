@@ -74,7 +74,7 @@ export function usePurchaseActions() {
   return {
     outcome,
     isInProgress,
-    buyUnlock: () => runAction(() => purchaseManager.purchase()),
-    restorePurchase: () => runAction(() => purchaseManager.restore()),
+    purchaseUnlock: () => runAction(() => purchaseManager.purchaseUnlock()),
+    restorePurchase: () => runAction(() => purchaseManager.restorePurchase()),
   };
 }

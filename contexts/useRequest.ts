@@ -5,7 +5,7 @@ export interface RequestState<Data> {
   /** Undefined until the request succeeds. */
   data: Data | undefined;
   hasFailed: boolean;
-  retry: () => void;
+  retryRequest: () => void;
 }
 
 const queryClient = new QueryClient({
@@ -30,6 +30,6 @@ export function useRequest<Data>(
   return {
     data,
     hasFailed: data === undefined && (failureCount > 0 || !isOnline),
-    retry: () => void queryClient.resetQueries({ queryKey }),
+    retryRequest: () => void queryClient.resetQueries({ queryKey }),
   };
 }

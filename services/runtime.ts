@@ -54,7 +54,7 @@ export function startRuntime(services: Services): Runtime {
     await locationTracker.syncPermission();
     await refreshScheduler.refreshDuePlaces();
     await persistence.saveChanges();
-    await glancePublisher?.publish();
+    await glancePublisher?.publishChanges();
   }, PERIODIC_MAX_AGE_MS);
 
   return {

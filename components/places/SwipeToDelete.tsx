@@ -11,7 +11,7 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-// A shorter swipe springs back, so that a slip while scrolling deletes nothing.
+// A shorter swipe springs back, so that an accidental swipe deletes nothing.
 const DELETE_DISTANCE = scaleSize(140);
 
 function renderDeleteLabel() {

@@ -18,7 +18,7 @@ export function PurchaseControls() {
   const isPurchased = usePreference("purchased");
   const features = formatFeatureList(useLockedFeatures());
   const { offer, retryOffer } = useOffer();
-  const { outcome, isInProgress, buyUnlock, restorePurchase } = usePurchaseActions();
+  const { outcome, isInProgress, purchaseUnlock, restorePurchase } = usePurchaseActions();
   const outcomeText = outcome && describeOutcome(outcome, isPurchased);
   useAnnouncement(isInProgress ? null : outcomeText);
 
@@ -45,7 +45,7 @@ export function PurchaseControls() {
           color="accent"
           label={offer.price === null ? "Try again" : `Unlock for ${offer.price}`}
           disabled={isInProgress}
-          onPress={offer.price === null ? retryOffer : buyUnlock}
+          onPress={offer.price === null ? retryOffer : purchaseUnlock}
         />
       )}
       <TextButton label="Restore purchase" disabled={isInProgress} onPress={restorePurchase} />

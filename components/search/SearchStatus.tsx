@@ -16,8 +16,13 @@ export function SearchStatus({ search }: { search: PlaceSearch }) {
           title="Search needs a connection"
           description="It continues as soon as you’re back online."
         >
-          {search.retry && (
-            <TextButton variant="heading" color="accent" label="Try again" onPress={search.retry} />
+          {search.retryRequest && (
+            <TextButton
+              variant="heading"
+              color="accent"
+              label="Try again"
+              onPress={search.retryRequest}
+            />
           )}
         </SearchNotice>
       );

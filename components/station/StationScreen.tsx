@@ -20,7 +20,7 @@ export function StationScreen({ place }: { place: Place }) {
 }
 
 function StationList({ place }: { place: Place }) {
-  const { data: nearbyStations, hasFailed, retry } = useNearbyStations(place);
+  const { data: nearbyStations, hasFailed, retryRequest } = useNearbyStations(place);
   const { setTideStation } = usePlaceActions();
   const units = useFormatOptions(place);
 
@@ -30,7 +30,7 @@ function StationList({ place }: { place: Place }) {
         title="Station list unavailable"
         description="It appears as soon as the tide service can be reached."
       >
-        <TextButton label="Try again" color="accent" onPress={retry} />
+        <TextButton label="Try again" color="accent" onPress={retryRequest} />
       </EmptyState>
     );
   }

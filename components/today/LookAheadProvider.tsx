@@ -16,7 +16,7 @@ export const LookAheadContext = createContext<LookAhead>({ instant: null, setIns
 
 /**
  * Holds the instant below `TodayScreen`, so that a drag does not re-render the pager and its
- * gestures. It resets when the place changes, the screen is hidden or the clock overtakes it.
+ * gestures. It resets when the place changes, the screen is hidden or `now` reaches it.
  */
 export function LookAheadProvider({ placeId, isScreenVisible, children }: LookAheadProviderProps) {
   const now = useNow();

@@ -47,16 +47,16 @@ export function PagerGestures(props: PagerGesturesProps) {
   const tap = Gesture.Tap().runOnJS(true).maxDistance(PAN_ACTIVATION_DISTANCE).onStart(onTap);
 
   const actions = [
-    { name: "activate", label: tapLabel, perform: onTap },
-    { name: "ambient", label: "Start ambient mode", perform: onLongPress },
+    { name: "activate", label: tapLabel, performAction: onTap },
+    { name: "ambient", label: "Start ambient mode", performAction: onLongPress },
   ];
-  if (hasNext) actions.push({ name: "next", label: "Next place", perform: () => onStep(1) });
+  if (hasNext) actions.push({ name: "next", label: "Next place", performAction: () => onStep(1) });
   if (hasPrevious) {
-    actions.push({ name: "previous", label: "Previous place", perform: () => onStep(-1) });
+    actions.push({ name: "previous", label: "Previous place", performAction: () => onStep(-1) });
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    actions.find(({ name }) => name === nativeEvent.actionName)?.perform();
+    actions.find(({ name }) => name === nativeEvent.actionName)?.performAction();
   }
 
   return (

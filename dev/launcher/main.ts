@@ -43,7 +43,7 @@ async function main(): Promise<void> {
   const serverUrl = `http://${host}:${settings["server-port"]}`;
   const providers = await startProviders({ host, port: settings["providers-port"] });
   // Otherwise the server's cache would hide a change made in the workbench for five minutes.
-  providers.update({ weatherKit: { lifetimeMs: 0 } });
+  providers.updateControls({ weatherKit: { lifetimeMs: 0 } });
   startMetro(settings, serverUrl, providers.url);
   const serverEnvironment = { HOST: host, PORT: String(settings["server-port"]) };
   await startDevServer(providers, await loadPlaceIndex(), serverEnvironment);

@@ -8,7 +8,7 @@ export function createControlClient(providersUrl: string) {
     async getState() {
       return (await axios.get<ControlState>(url)).data;
     },
-    async update(update: ControlUpdate) {
+    async updateControls(update: ControlUpdate) {
       return (await axios.patch<ControlState>(url, update)).data;
     },
   };

@@ -21,7 +21,7 @@ export interface Providers {
   /** The backend's clock, which the server under test shares. */
   getNow(): number;
   getState(): ControlState;
-  update(update: ControlUpdate): void;
+  updateControls(update: ControlUpdate): void;
   /** Restores the default controls, the system clock and zero call counts. */
   reset(): void;
   /** Drops open connections, which ends the requests that `delayMs` is holding. */
@@ -55,7 +55,7 @@ export async function startProviders({ port = 0, host = "127.0.0.1" } = {}): Pro
     credentials: auth.credentials,
     getNow: () => getBackendNow(state),
     getState: () => structuredClone(state),
-    update: (update) => void applyControlUpdate(state, update),
+    updateControls: (update) => void applyControlUpdate(state, update),
     reset: () => void Object.assign(state, createControlState()),
     closeConnections: () => app.server.closeAllConnections(),
     close: () => app.close(),

@@ -5,5 +5,7 @@ import type { KeyValueStorage } from "@/services/keyValueStorage";
 export const PUBLISHED_DOCUMENT_KEY = "ebbsky-dev/glance-document";
 
 export function createStandInGlanceLink(storage: KeyValueStorage): GlanceLink {
-  return { publish: (documentJson) => storage.setItem(PUBLISHED_DOCUMENT_KEY, documentJson) };
+  return {
+    publishDocument: (documentJson) => storage.setItem(PUBLISHED_DOCUMENT_KEY, documentJson),
+  };
 }

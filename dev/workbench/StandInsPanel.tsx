@@ -28,7 +28,7 @@ export default function StandInsPanel() {
   }, []);
 
   function updateControls(update: ControlUpdate) {
-    controlClient.update(update).then(setState, setState);
+    controlClient.updateControls(update).then(setState, setState);
   }
 
   if (state === null) return null;

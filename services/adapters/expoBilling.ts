@@ -40,7 +40,7 @@ async function finishPurchase(sdk: IapSdk, purchase: ExpoIap.Purchase): Promise<
   try {
     await sdk.finishTransaction({ purchase, isConsumable: false });
   } catch {
-    // The user has paid, so the unlock stands. The next `getEntitlement` call retries.
+    // The user has paid, so the unlock is valid. The next `getEntitlement` call retries.
   }
 }
 
@@ -94,7 +94,7 @@ export class ExpoBilling implements Billing {
     return "purchased";
   }
 
-  async purchase(): Promise<Entitlement | "cancelled"> {
+  async purchaseUnlock(): Promise<Entitlement | "cancelled"> {
     const sdk = await this.connectSdk();
     let purchase: ExpoIap.Purchase;
     try {
@@ -111,7 +111,7 @@ export class ExpoBilling implements Billing {
     throw new Error(`The purchase is not valid; its purchaseState is "${purchase.purchaseState}"`);
   }
 
-  async restore(): Promise<Entitlement | "cancelled"> {
+  async restorePurchase(): Promise<Entitlement | "cancelled"> {
     const sdk = await this.connectSdk();
     try {
       await sdk.restorePurchases();

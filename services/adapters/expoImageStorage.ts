@@ -3,7 +3,7 @@ import type { ImageStorage } from "../wallpaper/wallpaperServices";
 
 const DIRECTORY_NAME = "wallpapers";
 
-/** The system purges the cache directory, so a save that is killed midway leaves nothing behind. */
+/** The system purges the cache directory, so an interrupted save leaves no permanent file. */
 async function getFiles(fileName: string) {
   const { File, Paths } = await import("expo-file-system");
   return {

@@ -46,7 +46,7 @@ function parsePredictionRows<Row>(body: unknown, rowSchema: v.GenericSchema<unkn
   return predictions;
 }
 
-/** Skips invalid rows, so that one of them does not cost the whole list. */
+/** Skips invalid rows, so that one of them does not invalidate the whole list. */
 export function parseStations(body: unknown): TideStation[] {
   const stations: TideStation[] = [];
   for (const row of v.parse(stationsBodySchema, body).stations) {

@@ -4,5 +4,5 @@ export interface GlanceLink {
    * Resolves once `documentJson` is stored on the phone, and rejects when it could not be.
    * From then on the link itself sends the stored document whenever the watch can receive it.
    */
-  publish(documentJson: string): Promise<void>;
+  publishDocument(documentJson: string): Promise<void>;
 }

@@ -6,7 +6,7 @@ import type { GlanceLink } from "./glanceLink";
 // Batches a burst of changes into one document, and keeps the first build off the start-up path.
 export const PUBLISH_DELAY_MS = 1000;
 
-/** Keeps the document of the watch and the widgets in step with the store. */
+/** Synchronizes the document of the watch and the widgets with the store. */
 export class GlancePublisher {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private publishQueue = Promise.resolve();
@@ -19,7 +19,7 @@ export class GlancePublisher {
   ) {
     store.subscribe((state, previous) => {
       // iOS suspends timers soon after the app leaves the foreground.
-      if (previous.isForeground && !state.isForeground) void this.publish();
+      if (previous.isForeground && !state.isForeground) void this.publishChanges();
       else this.schedulePublish();
     });
     // A tick retries a failed delivery and extends the tracks after midnight.
@@ -27,7 +27,7 @@ export class GlancePublisher {
   }
 
   /** Resolves once the current state is delivered, or its delivery has failed. Never rejects. */
-  publish(): Promise<void> {
+  publishChanges(): Promise<void> {
     clearTimeout(this.timer);
     this.publishQueue = this.publishQueue
       .then(() => this.publishCurrentState())
@@ -37,7 +37,7 @@ export class GlancePublisher {
 
   private schedulePublish(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.publish(), PUBLISH_DELAY_MS);
+    this.timer = setTimeout(() => void this.publishChanges(), PUBLISH_DELAY_MS);
   }
 
   private async publishCurrentState(): Promise<void> {

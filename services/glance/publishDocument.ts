@@ -56,6 +56,6 @@ export async function publishDocument(
   const document: GlanceDocument = { ...order, ...content };
   // Saved first: readers would reject a `counter` that is reused after a crash.
   await storage.setItem(PUBLICATION_KEY, encodeRecord({ ...order, contentHash: null }));
-  await link.publish(JSON.stringify(document));
+  await link.publishDocument(JSON.stringify(document));
   await storage.setItem(PUBLICATION_KEY, encodeRecord({ ...order, contentHash }));
 }

@@ -5,11 +5,11 @@ export type Entitlement = "purchased" | "pending" | "notPurchased";
 export interface Billing {
   /** Returns the price as the app store formats it, for example "4,99 €". */
   getPrice(): Promise<string>;
-  /** Shows no prompt. May answer from the device's cache without reaching the app store. */
+  /** Shows no prompt. May resolve from the device's cache without reaching the app store. */
   getEntitlement(): Promise<Entitlement>;
-  purchase(): Promise<Entitlement | "cancelled">;
+  purchaseUnlock(): Promise<Entitlement | "cancelled">;
   /** May show the app store's sign-in prompt. */
-  restore(): Promise<Entitlement | "cancelled">;
+  restorePurchase(): Promise<Entitlement | "cancelled">;
   /** Sets the listener for completed purchases, including a pending one that completes later. */
   observePurchase(listener: () => void): void;
 }

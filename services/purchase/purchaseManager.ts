@@ -13,7 +13,7 @@ function canSync({ loadStatus, isForeground, isOnline }: AppState): boolean {
   return loadStatus === "loaded" && isForeground && isOnline;
 }
 
-/** Keeps the `purchased` preference in step with the app store. No method rejects. */
+/** Synchronizes the `purchased` preference with the app store. No method rejects. */
 export class PurchaseManager {
   private syncTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +37,7 @@ export class PurchaseManager {
 
   /** Applies a purchase or refund made outside the app. Returns null when the query fails. */
   async syncEntitlement(): Promise<Entitlement | null> {
-    // Read first, so that a stale answer cannot revoke a purchase that completes during the query.
+    // Read first, so that a stale result cannot revoke a purchase that completes during the query.
     const wasPurchased = this.store.getState().preferences.purchased;
     const entitlement = await this.billing.getEntitlement().catch(() => null);
     if (entitlement === "purchased") {
@@ -48,14 +48,14 @@ export class PurchaseManager {
     return entitlement;
   }
 
-  async purchase(): Promise<PurchaseOutcome> {
-    const outcome = await this.billing.purchase().catch(() => "purchaseFailed" as const);
+  async purchaseUnlock(): Promise<PurchaseOutcome> {
+    const outcome = await this.billing.purchaseUnlock().catch(() => "purchaseFailed" as const);
     if (outcome === "purchased") this.setPurchased(true);
     return outcome;
   }
 
-  async restore(): Promise<PurchaseOutcome> {
-    const outcome = await this.billing.restore().catch(() => "restoreFailed" as const);
+  async restorePurchase(): Promise<PurchaseOutcome> {
+    const outcome = await this.billing.restorePurchase().catch(() => "restoreFailed" as const);
     if (outcome === "purchased") this.setPurchased(true);
     return outcome;
   }

@@ -11,7 +11,7 @@ import type { RequestRunner } from "./requestRunner";
 
 const POSITION_TIMEOUT_MS = 15_000;
 
-/** Keeps the current-location place in step with the system's permission and position. */
+/** Synchronizes the current-location place with the system's permission and position. */
 export class LocationTracker {
   private lastFixTime: number | null = null;
 

@@ -18,7 +18,7 @@ export class PlaceRefresher {
     private readonly stationCatalog: StationCatalog,
   ) {}
 
-  /** Never rejects. A failed request leaves the cached data in place. */
+  /** Never rejects. A failed request keeps the cached data. */
   async refreshPlace(place: Place, maxWeatherAgeMs: number): Promise<void> {
     const refreshTideData = async () => {
       await this.resolveTown(place);

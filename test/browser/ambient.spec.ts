@@ -58,7 +58,7 @@ test("a tap returns to Today and releases the wake lock", async ({ page }) => {
   await expect.poll(() => countWakeLocks(page)).toBe(0);
 });
 
-test("the weather is fresh again after an outage, without a touch", async ({
+test("the weather is fresh again after an outage, without user input", async ({
   page,
   app,
   backend,
@@ -69,7 +69,7 @@ test("the weather is fresh again after an outage, without a touch", async ({
   await app.advanceClock(15 * MINUTE_MS);
   await expect(overlay).toContainText("Last updated");
 
-  await backend.update({ weatherKit: { tempC: 35 } });
+  await backend.updateControls({ weatherKit: { tempC: 35 } });
   await app.goOnline();
 
   await expect(overlay).toContainText("95°");

@@ -43,7 +43,7 @@ for (const sceneId of SCENE_IDS) {
       }) => {
         await page.setViewportSize(viewport);
         await page.emulateMedia({ reducedMotion: "reduce" });
-        await backend.update({ weatherKit: { conditionCode } });
+        await backend.updateControls({ weatherKit: { conditionCode } });
         await app.setClock(PHASE_TIMES.dawn);
         await app.open("/", { places: [{ ...NEWPORT, sceneId }] });
         await expect(locateOnToday(page, "condition")).toBeVisible();

@@ -122,7 +122,7 @@ test.describe("when no fix comes", () => {
     await expect(page.getByRole("textbox", { name: "City or town" })).toBeVisible();
   });
 
-  test("a later fix appears without a touch", async ({ page, app }) => {
+  test("a later fix appears without user input", async ({ page, app }) => {
     await app.open("/", { preferences: PERMITTED });
     await advanceClockToFailure(page, app);
 

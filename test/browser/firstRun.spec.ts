@@ -10,7 +10,7 @@ async function denyLocationAndSave(page, query: string, resultName: string) {
 }
 
 test.beforeEach(async ({ app, backend }) => {
-  await backend.update({ weatherKit: { tempC: 11, conditionCode: "Drizzle" } });
+  await backend.updateControls({ weatherKit: { tempC: 11, conditionCode: "Drizzle" } });
   await app.open();
 });
 

@@ -33,7 +33,7 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
   app: [
     async ({ page, backend }, provideFixture) => {
       await backend.reset();
-      await backend.update({ now: START_TIME });
+      await backend.updateControls({ now: START_TIME });
       await page.clock.install({ time: START_TIME });
       await provideFixture(createAppDriver(page, backend));
     },

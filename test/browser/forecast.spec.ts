@@ -124,11 +124,11 @@ test("zero is shown, and never with a minus", async ({ page, app }) => {
 });
 
 test("with no cache, a failure offers a retry", async ({ page, app, backend }) => {
-  await backend.update({ weatherKit: { fault: "500" } });
+  await backend.updateControls({ weatherKit: { fault: "500" } });
   await app.open("/forecast", { places: [DENVER] });
   await expect(page.getByText("Weather unavailable offline")).toBeVisible();
 
-  await backend.update({ weatherKit: { fault: null } });
+  await backend.updateControls({ weatherKit: { fault: null } });
   await pressButton(page, "Try again");
 
   await expect(locateRows(page)).toHaveCount(5);

@@ -23,7 +23,7 @@ const WALLPAPER = {
   nightAssetUri: "night.png",
 };
 
-// `readyText` appears once the screen has its data. `prepare` and `seed` are optional.
+// `readyText` appears once the screen has its data. `prepareScreen` and `seed` are optional.
 const SCREENS = [
   { name: "Forecast", path: "/forecast", readyText: "Sources" },
   { name: "Tides", path: "/tides", readyText: "MLLW" },
@@ -37,14 +37,14 @@ const SCREENS = [
   {
     name: "Place search",
     path: "/search",
-    prepare: (page) => page.getByRole("textbox").fill("llanfair"),
+    prepareScreen: (page) => page.getByRole("textbox").fill("llanfair"),
     readyText: "Wales",
   },
   { name: "Place detail", path: "/place/newport", readyText: "Delete place" },
   {
     name: "Delete confirmation",
     path: "/place/newport",
-    prepare: (page) => pressButton(page, "Delete place"),
+    prepareScreen: (page) => pressButton(page, "Delete place"),
     readyText: "Cancel",
   },
   { name: "Choose station", path: "/place/newport/station", readyText: "Depoe Bay" },
@@ -63,7 +63,7 @@ const SCREENS = [
   {
     name: "Choose place",
     path: "/wallpapers",
-    prepare: (page) => pressButton(page, /^Place /),
+    prepareScreen: (page) => pressButton(page, /^Place /),
     readyText: "Colorado",
   },
   {
@@ -117,10 +117,10 @@ for (const viewport of VIEWPORTS) {
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
     test.use({ viewport });
 
-    for (const { name, path, seed, prepare, readyText } of SCREENS) {
+    for (const { name, path, seed, prepareScreen, readyText } of SCREENS) {
       test(`${name} fits and is accessible`, async ({ page, app }) => {
         await app.open(path, { places: PLACES, ...seed });
-        await prepare?.(page);
+        await prepareScreen?.(page);
         await expect(page.getByText(readyText).first()).toBeVisible();
         // Also waits for the font and completes transitions.
         await page.screenshot({

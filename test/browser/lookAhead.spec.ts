@@ -24,7 +24,7 @@ test("the tide follows the strip", async ({ page }) => {
   await expect(locateOnToday(page, "tide-line")).toHaveText(/^Tide falling · Low \d:\d\d AM$/);
 });
 
-test("future weather is labelled as a forecast, also offline", async ({ page, app }) => {
+test("future weather is labeled as a forecast, also offline", async ({ page, app }) => {
   await app.goOffline();
 
   await dragLookAheadStrip(page, 0.02);

@@ -3,7 +3,7 @@ import { locateOnToday } from "../support/browser/todayPage";
 import { NEWPORT } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
 
-test.beforeEach(({ backend }) => backend.update({ weatherKit: { tempC: 22 } }));
+test.beforeEach(({ backend }) => backend.updateControls({ weatherKit: { tempC: 22 } }));
 
 test("acceptance 6: in airplane mode, Today opens on cached values and their age", async ({
   page,

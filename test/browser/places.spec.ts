@@ -151,7 +151,7 @@ test.describe("Place detail", () => {
   });
 
   test("overrides the units", async ({ page, app, backend }) => {
-    await backend.update({ weatherKit: { tempC: 22 } });
+    await backend.updateControls({ weatherKit: { tempC: 22 } });
     await openDetail(page, app);
 
     await chooseRadio(page, "Units", "Metric");

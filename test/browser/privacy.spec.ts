@@ -27,7 +27,7 @@ const STANDARD_HEADER = /^(accept.*|connection|host|origin|referer|sec-.*|user-a
 const appRequests = [];
 const serverRequests = [];
 
-async function visitSetting(page, name, performActions = async () => {}) {
+async function visitSubscreen(page, name, performActions = async () => {}) {
   await page.getByRole("button", { name }).click();
   await performActions();
   await pressButton(page, "Back");
@@ -41,29 +41,29 @@ async function visitPlaces(page) {
   await page.getByTestId("place-row").getByText("Ocracoke", { exact: true }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Our cottage");
   await chooseRadio(page, "Scene", "Beach");
-  await visitSetting(page, "Tide station", () => page.getByText("No station").waitFor());
+  await visitSubscreen(page, "Tide station", () => page.getByText("No station").waitFor());
   await pressButton(page, "Back");
 }
 
 async function visitSettings(page) {
   await openTab(page, "Settings");
   await pressButton(page, "Restore purchase");
-  await visitSetting(page, "Units and time", () => chooseRadio(page, "Temperature", "°C"));
-  await visitSetting(page, "Widget setup", async () => {
+  await visitSubscreen(page, "Units and time", () => chooseRadio(page, "Temperature", "°C"));
+  await visitSubscreen(page, "Widget setup", async () => {
     await pressButton(page, "Add widget");
     await pressButton(page, "Save widget");
   });
-  await visitSetting(page, "Wallpaper studio", () =>
-    visitSetting(page, "Save to Photos", () => page.getByText("Saved to Photos").waitFor()),
+  await visitSubscreen(page, "Wallpaper studio", () =>
+    visitSubscreen(page, "Save to Photos", () => page.getByText("Saved to Photos").waitFor()),
   );
   for (const name of ["Default scene", "Ambient brightness", "Privacy", "Attribution"]) {
-    await visitSetting(page, name);
+    await visitSubscreen(page, name);
   }
 }
 
 async function visitEveryScreen(page, backend) {
   // Without a cache lifetime, the last refresh reaches the provider and its failure the log.
-  await backend.update({ weatherKit: { lifetimeMs: 0 } });
+  await backend.updateControls({ weatherKit: { lifetimeMs: 0 } });
   await page.goto("/");
   await pressButton(page, "Use my location");
   await locateOnToday(page, "tide-line").waitFor();
@@ -75,7 +75,7 @@ async function visitEveryScreen(page, backend) {
   await openTab(page, "Tides");
   await page.getByTestId("tide-summary").waitFor();
   await openTab(page, "Forecast");
-  await backend.update({ weatherKit: { fault: "403" } });
+  await backend.updateControls({ weatherKit: { fault: "403" } });
   await pressButton(page, "Refresh");
   await page.getByText("Can’t update").waitFor();
 }
@@ -95,7 +95,7 @@ function listOutgoingRequests() {
   return appRequests.filter(({ url }) => url.origin !== APP_ORIGIN);
 }
 
-// All tests read one tour, so they run in one worker.
+// All tests read one recording of the requests, so they run in one worker.
 test.describe.configure({ mode: "default" });
 
 test.beforeAll(async ({ browser, backend }) => {

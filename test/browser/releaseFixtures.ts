@@ -18,7 +18,11 @@ export function extendWithReleaseServer(prepareExport: () => Promise<string>) {
         const environment = { ...buildEnvironment(providers), CORS_ORIGINS: APP_ORIGIN };
         const server = await startReleaseServer(environment);
         const urls = { appUrl, serverUrl: server.url, providersUrl: providers.url };
-        await provideFixture({ ...urls, update: providers.update, getServerLog: server.getOutput });
+        await provideFixture({
+          ...urls,
+          updateControls: providers.updateControls,
+          getServerLog: server.getOutput,
+        });
         await server.stop();
         await providers.close();
       },

@@ -62,16 +62,16 @@ test("only the text that stays for 400 ms is sent", async ({ page, app }) => {
 });
 
 test("a late response does not replace the results of a newer query", async ({ page, app }) => {
-  const heldRoutes = [];
-  await page.route(/q=paris/, (route) => heldRoutes.push(route));
+  const pendingRoutes = [];
+  await page.route(/q=paris/, (route) => pendingRoutes.push(route));
   await openFromPlaces(page, app);
   await typeQuery(page, "paris");
-  await expect.poll(() => heldRoutes).toHaveLength(1);
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
   await typeQuery(page, "tokyo");
   await expect(locateResults(page).first()).toContainText("Japan");
 
-  await heldRoutes[0].continue();
-  await heldRoutes[0].request().response();
+  await pendingRoutes[0].continue();
+  await pendingRoutes[0].request().response();
 
   await expect(locateResults(page).first()).toContainText("Japan");
 });
@@ -95,7 +95,7 @@ test("offline, it asks for a connection and searches when one returns", async ({
   await expect(locateResults(page)).toHaveCount(5);
 });
 
-test("a server failure is retried without a touch", async ({ page, app }) => {
+test("a server failure is retried without user input", async ({ page, app }) => {
   await page.route(SEARCH_URL, (route) => route.abort());
   await openFromPlaces(page, app);
   await typeQuery(page, "portland");

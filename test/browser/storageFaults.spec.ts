@@ -42,7 +42,7 @@ test("a damaged place is reported, and the others remain", async ({ page }) => {
   await expect(page.getByTestId("place-row")).toHaveText([/Denver/]);
 });
 
-test("a dismissed report of damage stays away after a restart", async ({ page }) => {
+test("a dismissed report of damage stays hidden after a restart", async ({ page }) => {
   await restartWithRecord(page, "ebbsky/place/tokyo", TRUNCATED_RECORD);
   await pressButton(page, "OK");
 

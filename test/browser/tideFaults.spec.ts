@@ -48,12 +48,12 @@ for (const failure of NOAA_FAILURES) {
     app,
     backend,
   }) => {
-    await backend.update({ noaa: failure });
+    await backend.updateControls({ noaa: failure });
     await openAndWaitForRetry(page, app);
     await expect(locateOnToday(page, "tide-line")).toContainText(CACHED_TIDE_TEXT);
     await expect(page.getByRole("dialog").or(page.getByRole("alertdialog"))).toHaveCount(0);
 
-    await backend.update({ noaa: { fault: null, delayMs: 0 } });
+    await backend.updateControls({ noaa: { fault: null, delayMs: 0 } });
     await expectAutomaticRecovery(page, app);
   });
 }
@@ -72,7 +72,7 @@ test("an outage with no cache is reported, and the station stays linked", async 
   app,
   backend,
 }) => {
-  await backend.update({ noaa: { fault: "errorAs200" } });
+  await backend.updateControls({ noaa: { fault: "errorAs200" } });
   await app.open("/", { places: [NEWPORT] });
 
   await expect(locateOnToday(page, "tide-line")).toHaveText("Tide predictions unavailable");
@@ -80,7 +80,7 @@ test("an outage with no cache is reported, and the station stays linked", async 
 });
 
 test("the tide shows when only the curve request fails", async ({ page, app, backend }) => {
-  await backend.update({ noaa: { fault: "missingCurve" } });
+  await backend.updateControls({ noaa: { fault: "missingCurve" } });
   await app.open("/", { places: [NEWPORT] });
 
   await expect(locateOnToday(page, "tide-line")).toContainText(FRESH_TIDE_TEXT);
@@ -91,11 +91,11 @@ test("a place saved while the station list is unavailable is linked later", asyn
   app,
   backend,
 }) => {
-  await backend.update({ noaa: { fault: "500" } });
+  await backend.updateControls({ noaa: { fault: "500" } });
   const failedResponse = page.waitForResponse(/stations\.json/);
   await app.open("/", { places: [{ ...NEWPORT, tideStation: null, isStationPending: true }] });
   await failedResponse;
 
-  await backend.update({ noaa: { fault: null } });
+  await backend.updateControls({ noaa: { fault: null } });
   await expectAutomaticRecovery(page, app);
 });

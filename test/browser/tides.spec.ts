@@ -102,19 +102,19 @@ test("an outage sent as HTTP 200 keeps the station and offers a retry", async ({
   app,
   backend,
 }) => {
-  await backend.update({ noaa: { fault: "errorAs200" } });
+  await backend.updateControls({ noaa: { fault: "errorAs200" } });
   await app.open("/tides", { places: [NEWPORT] });
   await expect(page.getByText("Tide predictions unavailable")).toBeVisible();
   await expect(locateStationRow(page)).toContainText(NEWPORT.tideStation.name);
 
-  await backend.update({ noaa: { fault: null } });
+  await backend.updateControls({ noaa: { fault: null } });
   await pressButton(page, "Try again");
 
   await expect(locateEvents(page)).toHaveCount(4);
 });
 
 test("a failed station lookup is not reported as no station", async ({ page, app, backend }) => {
-  await backend.update({ noaa: { fault: "500" } });
+  await backend.updateControls({ noaa: { fault: "500" } });
   await app.open("/tides", { places: [{ ...NEWPORT, ...UNLINKED }] });
 
   await expect(page.getByText("Tide predictions unavailable")).toBeVisible();
@@ -136,11 +136,11 @@ test.describe("Choose station", () => {
   });
 
   test("recovers when the station list can be reached again", async ({ page, app, backend }) => {
-    await backend.update({ noaa: { fault: "500" } });
+    await backend.updateControls({ noaa: { fault: "500" } });
     await app.open("/place/newport/station", { places: [NEWPORT] });
     await expect(page.getByText("Station list unavailable")).toBeVisible();
 
-    await backend.update({ noaa: { fault: null } });
+    await backend.updateControls({ noaa: { fault: null } });
 
     await expect(page.getByRole("radio")).toHaveCount(11);
   });

@@ -139,7 +139,7 @@ test("nothing animates while another tab is open", async ({ page, app }) => {
   await expect.poll(() => countRunningAnimations(page)).toBe(0);
 });
 
-test("Reduce Motion stills the scene", async ({ page, app }) => {
+test("Reduce Motion stops all animations", async ({ page, app }) => {
   await app.open("/", { places: [NEWPORT] });
   await expect.poll(() => countRunningAnimations(page)).toBeGreaterThan(0);
 

@@ -5,8 +5,8 @@ import { selectOption } from "@/test/support/browser/selectOption";
 import { DENVER, NEWPORT, TOKYO, TROMSO } from "@/test/support/seedPlaces";
 import { expect, test } from "./fixtures";
 
-const getSaveButton = (page) => page.getByRole("button", { name: "Save to Photos" });
-const getSavedPair = (page) => page.getByRole("button", { name: "Newport · Coastal" });
+const locateSaveButton = (page) => page.getByRole("button", { name: "Save to Photos" });
+const locateSavedPair = (page) => page.getByRole("button", { name: "Newport · Coastal" });
 
 /** Returns a live list of the files that the stand-in photo library downloads. */
 function collectDownloads(page) {
@@ -18,7 +18,7 @@ function collectDownloads(page) {
 /** Saves the pair on display and returns its decoded images. */
 async function savePair(page) {
   const downloads = collectDownloads(page);
-  await getSaveButton(page).click();
+  await locateSaveButton(page).click();
   await page.getByRole("heading", { name: "Saved to Photos" }).waitFor({ timeout: 60_000 });
   await expect.poll(() => downloads.length).toBe(2);
 
@@ -60,7 +60,7 @@ test.describe("at a pixel ratio of 3", () => {
     expect([night.width, night.height]).toEqual([1170, 2532]);
     expect(getBrightness(day)).toBeGreaterThan(2 * getBrightness(night));
     await pressButton(page, "Back");
-    await expect(getSavedPair(page)).toBeVisible();
+    await expect(locateSavedPair(page)).toBeVisible();
   });
 
   test("an image is drawn at full resolution, not enlarged", async ({ page, app }) => {
@@ -72,7 +72,7 @@ test.describe("at a pixel ratio of 3", () => {
 
 test("a save ends with the instructions", async ({ page, app }) => {
   await app.open("/wallpapers", { places: [NEWPORT] });
-  await getSaveButton(page).click();
+  await locateSaveButton(page).click();
   await expect(page.getByText("Open Settings and tap Wallpaper.")).toBeVisible();
 });
 
@@ -117,12 +117,12 @@ test("the date is the place's own", async ({ page, app }) => {
   await expect(page.getByRole("img", { name: "by day" })).toContainText("January 8, 2027");
 });
 
-test("a saved pair and its images outlast a restart", async ({ page, app }) => {
+test("a saved pair and its images persist across a restart", async ({ page, app }) => {
   await app.open("/wallpapers", { places: [NEWPORT] });
   await savePair(page);
   await app.open("/wallpapers");
 
-  const images = getSavedPair(page).locator("img");
+  const images = locateSavedPair(page).locator("img");
   await expect(images.nth(0)).toHaveJSProperty("naturalWidth", 390);
   await expect(images.nth(1)).toHaveJSProperty("naturalWidth", 390);
 });
@@ -132,7 +132,7 @@ test("deleting a pair says that Photos keeps its images, then removes it", async
   app,
 }) => {
   await app.open("/wallpapers", { places: [NEWPORT] });
-  await getSaveButton(page).click();
+  await locateSaveButton(page).click();
   await pressButton(page, "Delete pair");
   await expect(page.getByText("The two images in Photos stay")).toBeVisible();
   await pressButton(page, "Delete");
@@ -143,7 +143,7 @@ test("a refused permission is explained and saves nothing", async ({ page, app }
   const downloads = collectDownloads(page);
   const phoneControls = { photoLibraryStatus: "denied" };
   await app.open("/wallpapers", { places: [NEWPORT], phoneControls });
-  await getSaveButton(page).click();
+  await locateSaveButton(page).click();
 
   await expect(page.getByRole("alert")).toContainText("isn’t allowed to add photos");
   expect(downloads).toEqual([]);
@@ -152,7 +152,7 @@ test("a refused permission is explained and saves nothing", async ({ page, app }
 test("a failed save is explained and lists no pair", async ({ page, app }) => {
   const phoneControls = { photoLibraryStatus: "full" };
   await app.open("/wallpapers", { places: [NEWPORT], phoneControls });
-  await getSaveButton(page).click();
+  await locateSaveButton(page).click();
 
   await expect(page.getByRole("alert")).toContainText("Couldn’t save the images");
   await expect(page.getByText("None yet.")).toBeVisible();
@@ -161,8 +161,8 @@ test("a failed save is explained and lists no pair", async ({ page, app }) => {
 test("saving is locked until the purchase", async ({ page, app }) => {
   await app.open("/wallpapers", { places: [NEWPORT], preferences: { purchased: false } });
   await expect(page.getByRole("img", { name: "Coastal by day" })).toBeVisible();
-  await expect(getSaveButton(page)).toBeHidden();
+  await expect(locateSaveButton(page)).toBeHidden();
 
   await pressButton(page, "Unlock for $4.99");
-  await expect(getSaveButton(page)).toBeVisible();
+  await expect(locateSaveButton(page)).toBeVisible();
 });

@@ -21,7 +21,7 @@ function chooseOption(page: Page, name: string) {
 
 test.describe("with two places", () => {
   test.beforeEach(async ({ page, app, backend }) => {
-    await backend.update({ weatherKit: { tempC: 22, conditionCode: "Clear" } });
+    await backend.updateControls({ weatherKit: { tempC: 22, conditionCode: "Clear" } });
     await app.open("/workbench#Watch", { places: [NEWPORT, DENVER] });
     await expect(page.getByTestId("page.scene")).toContainText("72°");
   });
@@ -72,7 +72,7 @@ test.describe("with two places", () => {
     await expect(page.getByTestId("page.scene")).toContainText(/72°.*Synced 12:00 PM/);
   });
 
-  test("a change made out of reach arrives when the phone is back", async ({ page }) => {
+  test("a change made while unreachable arrives after reconnection", async ({ page }) => {
     await chooseOption(page, "Unreachable");
     await chooseOption(page, "Metric");
     await expect
@@ -95,18 +95,18 @@ test.describe("with two places", () => {
       await expect(page.getByTestId("page.scene")).toContainText("Synced Thu 12:00 PM");
     });
 
-    test("the light is right", async ({ page }) => {
+    test("the light is correct", async ({ page }) => {
       await expect(page.getByTestId("sun.rectangular")).toContainText("Dusk");
       await expect(page.getByTestId("page.scene")).toContainText(/Sunset was 4:5[5-9] PM/);
       await expect(page.getByTestId("page.scene").getByTestId(/^coastal:dusk\./)).toBeVisible();
     });
 
-    test("the moon is right", async ({ page }) => {
+    test("the moon is correct", async ({ page }) => {
       const expected = describeMoon(getMoonState(NEWPORT, now));
       await expect(page.getByTestId("moon.inline")).toHaveText(expected);
     });
 
-    test("the tide is right", async ({ page }) => {
+    test("the tide is correct", async ({ page }) => {
       const report = await generateTideReport(NEWPORT.tideStation, now);
       const expectedFt = convertHeight(getTideHeightM(report, now), "ft");
       const text = await page.getByTestId("page.tides").getByText(/ ft$/).first().textContent();
@@ -114,7 +114,7 @@ test.describe("with two places", () => {
       expect(Math.abs(parseFloat(text.replace("−", "-")) - expectedFt)).toBeLessThan(0.15);
     });
 
-    test("the weather is labelled as a forecast, with its age", async ({ page }) => {
+    test("the weather is labeled as a forecast, with its age", async ({ page }) => {
       const scenePage = page.getByTestId("page.scene");
       await expect(scenePage).toContainText(/Forecast · .*Last updated Thu 12:00 PM/);
       await expect(scenePage.getByText("72°", { exact: true })).toBeHidden();

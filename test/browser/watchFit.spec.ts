@@ -9,7 +9,7 @@ test.use({ viewport: { width: 1500, height: 1100 }, contextOptions: { reducedMot
 
 const LONG_NAME = "Llanfairpwllgwyngyll by the Western Seas";
 
-// Each moves the weather on: the snapshot, an hour's forecast, a day's, none, then expiry.
+// Each selects the next weather source: the snapshot, an hour's forecast, a day's, none, then expiry.
 const CLOCK_STEPS = [
   { advanceHours: 0, expectedText: "−40°" },
   { advanceHours: 12, expectedText: "Forecast" },
@@ -50,7 +50,7 @@ async function listTruncatedTexts(surfaces: Locator): Promise<string[]> {
   return texts.filter((text) => text !== LONG_NAME);
 }
 
-test.beforeEach(({ backend }) => backend.update({ weatherKit: { fault: "500" } }));
+test.beforeEach(({ backend }) => backend.updateControls({ weatherKit: { fault: "500" } }));
 
 for (const { caseName, clock24 } of [
   { caseName: "40 mm", clock24: false },

@@ -30,10 +30,10 @@ async function expectAutomaticRecovery(page, app) {
 }
 
 test.beforeEach(async ({ page, app, backend }) => {
-  await backend.update({ weatherKit: { tempC: 22 } });
+  await backend.updateControls({ weatherKit: { tempC: 22 } });
   await app.open("/", { places: [DENVER] });
   await expect(locateOnToday(page, "temperature")).toHaveText("72°F");
-  await backend.update({ weatherKit: { tempC: 10 } });
+  await backend.updateControls({ weatherKit: { tempC: 10 } });
 });
 
 for (const failure of WEATHERKIT_FAILURES) {
@@ -42,10 +42,10 @@ for (const failure of WEATHERKIT_FAILURES) {
     app,
     backend,
   }) => {
-    await backend.update({ weatherKit: failure });
+    await backend.updateControls({ weatherKit: failure });
     await expectCacheAfterFailedRefresh(page, app);
 
-    await backend.update({ weatherKit: { fault: null, delayMs: 0 } });
+    await backend.updateControls({ weatherKit: { fault: null, delayMs: 0 } });
     await expectAutomaticRecovery(page, app);
   });
 }

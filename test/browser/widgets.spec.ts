@@ -16,8 +16,8 @@ const DENVER_WIDGET = {
 };
 const SEED = { places: [NEWPORT, DENVER], widgetConfigs: [DENVER_WIDGET] };
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-const getPreview = (page, family) =>
+const locateButton = (page, name) => page.getByRole("button", { name, exact: true });
+const locatePreview = (page, family) =>
   page.getByTestId(`widget-preview-${family}`).filter({ visible: true });
 
 async function readPublishedWidgets(page) {
@@ -52,11 +52,11 @@ test("acceptance 9: a widget whose place is deleted shows the app's place", asyn
   await expect.poll(() => readPublishedTexts(page)).toContain("Newport");
   expect(await readPublishedWidgets(page)).toMatchObject([{ name: "Follow app", placeId: null }]);
   await openWidgetSetup(page);
-  await expect(getPreview(page, "small")).toContainText("Newport");
+  await expect(locatePreview(page, "small")).toContainText("Newport");
 });
 
 test("acceptance 11: switching to °F changes the widgets", async ({ page, app, backend }) => {
-  await backend.update({ weatherKit: { tempC: 22 } });
+  await backend.updateControls({ weatherKit: { tempC: 22 } });
   await app.open("/settings", { ...SEED, preferences: { tempUnit: "C" } });
   await expect.poll(() => readPublishedTexts(page)).toContain("22°");
 
@@ -66,7 +66,7 @@ test("acceptance 11: switching to °F changes the widgets", async ({ page, app, 
 
   await expect.poll(() => readPublishedTexts(page)).toContain("72°");
   await openWidgetSetup(page);
-  await expect(getPreview(page, "small")).toContainText("72°");
+  await expect(locatePreview(page, "small")).toContainText("72°");
 });
 
 test("an added widget is listed and published", async ({ page, app }) => {
@@ -77,7 +77,7 @@ test("an added widget is listed and published", async ({ page, app }) => {
   await selectOption(page, "Size", "Large");
   await pressButton(page, "Save widget");
 
-  await expect(getButton(page, "Edit Denver · Desert, Large")).toBeVisible();
+  await expect(locateButton(page, "Edit Denver · Desert, Large")).toBeVisible();
   await expect
     .poll(() => readPublishedWidgets(page))
     .toMatchObject([{ name: "Denver · Desert", placeId: DENVER.id, sceneId: "desert" }]);
@@ -86,25 +86,26 @@ test("an added widget is listed and published", async ({ page, app }) => {
 test("leaving a new widget unsaved adds nothing", async ({ page, app }) => {
   await app.open("/widgets", SEED);
   await pressButton(page, "Add widget");
-  await expect(getButton(page, "Save widget")).toBeVisible();
+  await expect(locateButton(page, "Save widget")).toBeVisible();
   await pressButton(page, "Back");
   await expect(page.getByRole("button", { name: /^Edit / })).toHaveCount(1);
 });
 
-test("an edit outlasts a restart", async ({ page, app }) => {
+test("an edit persists across a restart", async ({ page, app }) => {
   await app.open("/widgets", SEED);
   await pressButton(page, "Edit Denver, Small");
   await selectOption(page, "Place", "Follow app");
-  await expect(getPreview(page, "small")).toContainText("Newport");
+  await expect(locatePreview(page, "small")).toContainText("Newport");
 
   await app.open("/widgets");
-  await expect(getButton(page, "Edit Follow app, Small")).toBeVisible();
+  await expect(locateButton(page, "Edit Follow app, Small")).toBeVisible();
 });
 
 test("the editor previews every size", async ({ page, app, backend }) => {
-  await backend.update({ weatherKit: { tempC: 22 } });
+  await backend.updateControls({ weatherKit: { tempC: 22 } });
   await app.open(`/widgets/${DENVER_WIDGET.id}`, SEED);
-  for (const family of WIDGET_FAMILIES) await expect(getPreview(page, family)).toContainText("72°");
+  for (const family of WIDGET_FAMILIES)
+    await expect(locatePreview(page, family)).toContainText("72°");
 });
 
 test("a deleted widget leaves the list and the published document", async ({ page, app }) => {
@@ -120,13 +121,13 @@ test("a deleted widget leaves the list and the published document", async ({ pag
 
 test("a link to an unknown widget opens the list", async ({ page, app }) => {
   await app.open("/widgets/unknown", SEED);
-  await expect(getButton(page, "Edit Denver, Small")).toBeVisible();
+  await expect(locateButton(page, "Edit Denver, Small")).toBeVisible();
 });
 
 test("a locked widget can be previewed", async ({ page, app }) => {
   await app.open("/widgets", { ...SEED, preferences: { purchased: false } });
   await expect(page.getByText("Widgets are locked.")).toBeVisible();
-  await expect(getPreview(page, "small")).toContainText("Denver");
+  await expect(locatePreview(page, "small")).toContainText("Denver");
 });
 
 test("a purchase unlocks the published widgets", async ({ page, app }) => {

@@ -10,7 +10,7 @@ test("the workbench sets the stand-in's condition", async ({ page, app, backend 
 });
 
 test("the workbench shows a fault that is already set", async ({ page, app, backend }) => {
-  await backend.update({ noaa: { fault: "500" } });
+  await backend.updateControls({ noaa: { fault: "500" } });
   await app.open("/workbench#Stand-ins");
 
   const noaaFaults = page.getByRole("radiogroup", { name: "NOAA fault" });

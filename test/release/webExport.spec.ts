@@ -24,7 +24,7 @@ function readBundles(exportDirectory: string): string {
 const test = extendWithReleaseServer(exportReleaseEntry);
 
 test("a first run leads to Today, with weather and tide", async ({ page, app, backend }) => {
-  await backend.update({ weatherKit: { tempC: 11 } });
+  await backend.updateControls({ weatherKit: { tempC: 11 } });
   await app.open();
 
   await pressButton(page, "Search a city");

@@ -47,7 +47,7 @@ describe("daily WeatherKit limit", () => {
 
   it("sets Retry-After to the time until midnight UTC", async () => {
     const { client, providers } = await startServerAtLimit();
-    providers.update({ now: Date.parse("2027-01-07T23:00:00Z") });
+    providers.updateControls({ now: Date.parse("2027-01-07T23:00:00Z") });
     const { headers } = await client.get(DENVER_WEATHER_PATH);
     expect(Number(headers["retry-after"])).toBeCloseTo(3600, -2);
   });

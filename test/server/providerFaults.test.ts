@@ -23,7 +23,7 @@ describe("a weather request that fails", () => {
     "reports the fault %s to the log and not to the client",
     async (fault, body, cause) => {
       const { client, providers, logLines } = await startTestServer();
-      providers.update({ weatherKit: { fault } });
+      providers.updateControls({ weatherKit: { fault } });
       const { status, data } = await client.get(NEWPORT_WEATHER_PATH);
       expect({ status, data }).toEqual({ status: body.statusCode, data: body });
       expect(logLines).toEqual([`Responded ${body.statusCode}: WeatherKit ${cause}`]);
@@ -34,7 +34,7 @@ describe("a weather request that fails", () => {
     const { client, providers } = await startTestServer({
       environment: { WEATHERKIT_TIMEOUT_MS: "100" },
     });
-    providers.update({ weatherKit: { delayMs: 11_000 } });
+    providers.updateControls({ weatherKit: { delayMs: 11_000 } });
     expect((await client.get(NEWPORT_WEATHER_PATH)).status).toBe(504);
   });
 
@@ -51,9 +51,9 @@ describe("a weather request that fails", () => {
 
   it("is not cached", async () => {
     const { client, providers } = await startTestServer();
-    providers.update({ weatherKit: { fault: "500" } });
+    providers.updateControls({ weatherKit: { fault: "500" } });
     await client.get(NEWPORT_WEATHER_PATH);
-    providers.update({ weatherKit: { fault: null } });
+    providers.updateControls({ weatherKit: { fault: null } });
     expect((await client.get(NEWPORT_WEATHER_PATH)).status).toBe(200);
   });
 
@@ -61,7 +61,7 @@ describe("a weather request that fails", () => {
     const { client, providers, advanceClock } = await startTestServer();
     await client.get(NEWPORT_WEATHER_PATH);
     advanceClock(6 * MINUTE_MS);
-    providers.update({ weatherKit: { fault: "500" } });
+    providers.updateControls({ weatherKit: { fault: "500" } });
     const first = await client.get(NEWPORT_WEATHER_PATH);
     const second = await client.get(NEWPORT_WEATHER_PATH);
     expect([first.status, second.status]).toEqual([502, 502]);

@@ -39,7 +39,7 @@ describe("the built server", () => {
 
   it("logs no coordinates, search text or client addresses", async ({ onTestFinished }) => {
     const startupLength = server.getOutput().length;
-    providers.update({ weatherKit: { fault: "403" } });
+    providers.updateControls({ weatherKit: { fault: "403" } });
     onTestFinished(providers.reset);
 
     await fetchJson("/v1/places?q=Ocracoke");

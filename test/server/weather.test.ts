@@ -66,7 +66,7 @@ describe("weather cache", () => {
 
   it("makes one call for simultaneous requests", async () => {
     const { client, providers, getWeatherCallCount } = await startTestServer();
-    providers.update({ weatherKit: { delayMs: 200 } });
+    providers.updateControls({ weatherKit: { delayMs: 200 } });
     const responses = await Promise.all(
       Array.from({ length: 50 }, () => client.get(NEWPORT_WEATHER_PATH)),
     );
@@ -84,7 +84,7 @@ describe("weather cache", () => {
     "has made $expectedCallCount call(s) $elapsedMinutes min after a report valid for $lifetimeMinutes min",
     async ({ lifetimeMinutes, elapsedMinutes, expectedCallCount }) => {
       const { client, providers, advanceClock, getWeatherCallCount } = await startTestServer();
-      providers.update({ weatherKit: { lifetimeMs: lifetimeMinutes * MINUTE_MS } });
+      providers.updateControls({ weatherKit: { lifetimeMs: lifetimeMinutes * MINUTE_MS } });
       await client.get(NEWPORT_WEATHER_PATH);
       advanceClock(elapsedMinutes * MINUTE_MS);
       await client.get(NEWPORT_WEATHER_PATH);

@@ -19,7 +19,7 @@ export async function startTestServer({
   placeIndex = UNLOADED_PLACE_INDEX,
 } = {}) {
   const providers = await startProviders();
-  providers.update({ now: START_TIME });
+  providers.updateControls({ now: START_TIME });
 
   const logLines: string[] = [];
   const appendLine = (line: string) => void logLines.push(line);
@@ -39,7 +39,7 @@ export async function startTestServer({
     providers,
     logLines,
     advanceClock: (durationMs: number) =>
-      providers.update({ now: providers.getNow() + durationMs }),
+      providers.updateControls({ now: providers.getNow() + durationMs }),
     getWeatherCallCount: () => providers.getState().callCounts.weather,
   };
 }

@@ -24,14 +24,14 @@ export function createAppDriver(page: Page, backend: Backend) {
     /** Sets the page's and the backend's clocks, which keep running. Fires no timer. */
     async setClock(time: string | number) {
       const now = new Date(time).getTime();
-      await backend.update({ now });
+      await backend.updateControls({ now });
       await page.clock.setSystemTime(now);
     },
 
     /** Moves both clocks forward. Each page timer that falls due fires once. */
     async advanceClock(durationMs: number) {
       const pageNow = await page.evaluate(() => Date.now());
-      await backend.update({ now: pageNow + durationMs });
+      await backend.updateControls({ now: pageNow + durationMs });
       await page.clock.fastForward(durationMs);
     },
 

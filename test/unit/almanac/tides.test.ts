@@ -55,7 +55,7 @@ test("two consecutive lows are both listed", () => {
   expect(extremes.map(({ type }) => type)).toEqual(["L", "L", "H"]);
 });
 
-test("no high is invented between two consecutive lows", () => {
+test("no high is interpolated between two consecutive lows", () => {
   expect(getTideHeightM(CONSECUTIVE_LOWS, Date.parse("2026-12-31T23:27Z"))).toBeCloseTo(-0.05);
 });
 

@@ -40,7 +40,7 @@ beforeAll(async () => {
 });
 beforeEach(() => {
   providers.reset();
-  providers.update({ now: NOW });
+  providers.updateControls({ now: NOW });
 });
 afterAll(() => providers.close());
 
@@ -82,7 +82,7 @@ describe("the WeatherKit stand-in's weather", () => {
 
   test("matches its earlier forecast when that hour arrives", async () => {
     const hour = (await fetchWeather()).forecastHourly.hours[30];
-    providers.update({ now: Date.parse(hour.forecastStart) });
+    providers.updateControls({ now: Date.parse(hour.forecastStart) });
     expect((await fetchWeather()).currentWeather.temperature).toBeCloseTo(hour.temperature, 1);
   });
 
@@ -110,7 +110,7 @@ describe("the NOAA stand-in", () => {
 
 describe("the control routes", () => {
   test("force the current condition and temperature", async () => {
-    await createControlClient(providers.url).update({
+    await createControlClient(providers.url).updateControls({
       weatherKit: { conditionCode: "Snow", tempC: -3 },
     });
     expect((await fetchWeather()).currentWeather).toMatchObject({
@@ -120,12 +120,16 @@ describe("the control routes", () => {
   });
 
   test("omit one data set", async () => {
-    await createControlClient(providers.url).update({ weatherKit: { fault: "missingDaily" } });
+    await createControlClient(providers.url).updateControls({
+      weatherKit: { fault: "missingDaily" },
+    });
     expect(Object.keys(await fetchWeather())).toEqual(["currentWeather", "forecastHourly"]);
   });
 
   test("reject an unknown fault", async () => {
-    const update = createControlClient(providers.url).update({ noaa: { fault: "unknown" } });
+    const update = createControlClient(providers.url).updateControls({
+      noaa: { fault: "unknown" },
+    });
     await expect(update).rejects.toMatchObject({ status: 400 });
   });
 });

@@ -143,7 +143,7 @@ test("a fix that arrives after permission was revoked is discarded", async () =>
   expect(store.getState().places).toEqual([]);
 });
 
-test("a fix that never comes times out after 15 seconds", async () => {
+test("a fix that never resolves times out after 15 seconds", async () => {
   const services = createPermittedServices();
   deferNextCall(services.location.getPosition);
   const { store } = await startLoadedRuntime(services);

@@ -19,7 +19,10 @@ afterEach(() => void vi.restoreAllMocks());
 
 function createFakeLink() {
   const documents = [];
-  return { documents, publish: vi.fn(async (json) => void documents.push(JSON.parse(json))) };
+  return {
+    documents,
+    publishDocument: vi.fn(async (json) => void documents.push(JSON.parse(json))),
+  };
 }
 
 async function advanceTime(durationMs = PUBLISH_DELAY_MS) {
@@ -45,7 +48,7 @@ test("nothing is published before the store has loaded", async () => {
   const store = createAppStore();
   const link = createFakeLink();
   const { storage } = createFakeServices();
-  await new GlancePublisher(store, createMinuteClock(store), storage, link).publish();
+  await new GlancePublisher(store, createMinuteClock(store), storage, link).publishChanges();
   expect(link.documents).toEqual([]);
 });
 
@@ -97,7 +100,7 @@ test("a new day extends the tracks", async () => {
 test("a failed delivery is retried the next minute, with a new counter", async () => {
   vi.spyOn(console, "warn").mockReturnValue();
   const { store, link, documents } = await startPublisher();
-  link.publish.mockRejectedValueOnce(new Error("No space left on device"));
+  link.publishDocument.mockRejectedValueOnce(new Error("No space left on device"));
   updatePreferences(store, { purchased: false });
   await advanceTime();
   await advanceTime(MINUTE_MS);
@@ -106,12 +109,12 @@ test("a failed delivery is retried the next minute, with a new counter", async (
 
 test("a change during a delivery is published after it", async () => {
   const { store, link, documents } = await startPublisher();
-  const resolveDelivery = deferNextCall(link.publish);
+  const resolveDelivery = deferNextCall(link.publishDocument);
   updatePreferences(store, { purchased: false });
   await advanceTime();
   updatePreferences(store, { activePlaceId: DENVER.id });
   await advanceTime();
-  expect(link.publish).toHaveBeenCalledTimes(2);
+  expect(link.publishDocument).toHaveBeenCalledTimes(2);
 
   resolveDelivery();
   await advanceTime();

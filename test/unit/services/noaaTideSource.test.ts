@@ -54,7 +54,7 @@ describe("a reference station", () => {
 
   test("keeps its extremes when the curve request fails", async () => {
     const { extremes } = await fetchReport(REFERENCE_STATION_ID);
-    providers.update({ noaa: { fault: "missingCurve" } });
+    providers.updateControls({ noaa: { fault: "missingCurve" } });
     expect(await fetchReport(REFERENCE_STATION_ID)).toEqual({ extremes, curve: null });
   });
 });
@@ -100,7 +100,7 @@ describe("a failing provider", () => {
   test.each(NOAA_FAULTS.filter((fault) => fault !== "missingCurve"))(
     "rejects the predictions on the fault %s",
     async (fault) => {
-      providers.update({ noaa: { fault } });
+      providers.updateControls({ noaa: { fault } });
       await expect(fetchReport(REFERENCE_STATION_ID)).rejects.toThrow();
     },
   );
@@ -108,13 +108,13 @@ describe("a failing provider", () => {
   test.each(["reset", "403", "html", "truncated"])(
     "rejects the list on the fault %s",
     async (fault) => {
-      providers.update({ noaa: { fault } });
+      providers.updateControls({ noaa: { fault } });
       await expect(tideSource.fetchStations()).rejects.toThrow();
     },
   );
 
   test("a delay of 11 s times out the predictions but not the station list", async () => {
-    providers.update({ noaa: { delayMs: 11_000 } });
+    providers.updateControls({ noaa: { delayMs: 11_000 } });
     const requests = [fetchReport(REFERENCE_STATION_ID), tideSource.fetchStations()];
     const results = await Promise.allSettled(requests);
     expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
@@ -123,7 +123,7 @@ describe("a failing provider", () => {
 
 describe("after HTTP 403", () => {
   beforeEach(async () => {
-    providers.update({ noaa: { fault: "403" } });
+    providers.updateControls({ noaa: { fault: "403" } });
     await expect(tideSource.fetchStations()).rejects.toThrow("403");
     providers.reset();
   });

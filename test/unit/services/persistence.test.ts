@@ -83,7 +83,7 @@ test.each([
 });
 
 test.each(["ebbsky/place/other", "ebbsky/preferences", "ebbsky/cache/weather/39.74,-104.98"])(
-  "a corrupt record at %s costs no other place",
+  "a corrupt record at %s leaves the other places readable",
   async (key) => {
     const services = createFakeServices({ places: [DENVER, TOKYO] });
     services.storage.items.set(key, "{");
@@ -92,7 +92,7 @@ test.each(["ebbsky/place/other", "ebbsky/preferences", "ebbsky/cache/weather/39.
   },
 );
 
-test("a cache file that fails the whole read costs no place", async () => {
+test("a cache file that fails the whole read leaves the places readable", async () => {
   const services = createFakeServices({ places: [DENVER] });
   const cacheKey = "ebbsky/cache/weather/39.74,-104.98";
   const { items, multiGet } = services.storage;
