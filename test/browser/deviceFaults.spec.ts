@@ -1,7 +1,7 @@
 import { CURRENT_LOCATION_ID } from "@/almanac/places/placeRules";
 import { getLocationKey } from "@/services/store/selectors";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
-import { openTab, pressButton } from "../support/browser/controls";
+import { locateSearchField, openTab, pressButton } from "../support/browser/controls";
 import { readPublishedDocument } from "../support/browser/glanceDocument";
 import { SERVER_ORIGIN } from "../support/browser/origins";
 import { locateOnToday } from "../support/browser/todayPage";
@@ -74,7 +74,7 @@ test("revoking the permission with no saved city opens Place search", async ({ p
 
   await revokePermission(page, app);
 
-  await expect(page.getByRole("textbox", { name: "City or town" })).toBeVisible();
+  await expect(locateSearchField(page)).toBeVisible();
 });
 
 test.describe("a fix in another city whose refresh fails", () => {
@@ -119,7 +119,7 @@ test.describe("when no fix comes", () => {
 
     await pressButton(page, "Search a city");
 
-    await expect(page.getByRole("textbox", { name: "City or town" })).toBeVisible();
+    await expect(locateSearchField(page)).toBeVisible();
   });
 
   test("a later fix appears without user input", async ({ page, app }) => {

@@ -1,3 +1,4 @@
+import { locateSearchField } from "../support/browser/controls";
 import { locateOnToday } from "../support/browser/todayPage";
 import { expect, test } from "./fixtures";
 
@@ -5,7 +6,7 @@ async function denyLocationAndSave(page, query: string, resultName: string) {
   // Granting a list of permissions denies all the others.
   await page.context().grantPermissions([]);
   await page.getByRole("button", { name: "Use my location" }).click();
-  await page.getByRole("textbox", { name: "City or town" }).fill(query);
+  await locateSearchField(page).fill(query);
   await page.getByRole("button", { name: resultName }).click();
 }
 
@@ -58,7 +59,7 @@ test("a restart after the first run opens on Today", async ({ page, app }) => {
 test("Search a city opens Place search", async ({ page }) => {
   await page.getByRole("button", { name: "Search a city" }).click();
 
-  await expect(page.getByRole("textbox", { name: "City or town" })).toBeVisible();
+  await expect(locateSearchField(page)).toBeVisible();
 });
 
 test("with location granted, Today shows the nearest town", async ({ page, context }) => {

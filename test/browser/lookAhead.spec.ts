@@ -1,3 +1,4 @@
+import { openTab } from "../support/browser/controls";
 import { dragLookAheadStrip, locateOnToday } from "../support/browser/todayPage";
 import { NEWPORT } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
@@ -43,8 +44,8 @@ test("one tap returns to now", async ({ page }) => {
 test("leaving Today returns it to now", async ({ page }) => {
   await dragLookAheadStrip(page, NIGHT_FRACTION);
 
-  await page.getByRole("tab", { name: "Forecast" }).click();
-  await page.getByRole("tab", { name: "Today" }).click();
+  await openTab(page, "Forecast");
+  await openTab(page, "Today");
 
   await expect(locateOnToday(page, "scene-coastal-day")).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@/utils/time";
+import { locateDialogs } from "../support/browser/controls";
 import { locateOnToday } from "../support/browser/todayPage";
 import { NEWPORT } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
@@ -20,7 +21,7 @@ test("acceptance 6: in airplane mode, Today opens on cached values and their age
   await expect(page.getByTestId("data-age")).toHaveText(/^Last updated 12:0\d PM$/);
   await expect(locateOnToday(page, "temperature")).toHaveText("72°F");
   await expect(locateOnToday(page, "tide-line")).toContainText("Tide falling");
-  await expect(page.getByRole("dialog").or(page.getByRole("alertdialog"))).toHaveCount(0);
+  await expect(locateDialogs(page)).toHaveCount(0);
 });
 
 test("in airplane mode with no cache, the scene shows without weather", async ({ page, app }) => {

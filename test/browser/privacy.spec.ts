@@ -1,7 +1,7 @@
 import { subscribe } from "node:diagnostics_channel";
 import { prepareWebExport } from "../support/browser/appExport";
 import { PHONE_OPTIONS } from "../support/browser/chromium";
-import { chooseRadio, openTab, pressButton } from "../support/browser/controls";
+import { chooseRadio, locateSearchField, openTab, pressButton } from "../support/browser/controls";
 import { APP_ORIGIN, NOAA_ORIGIN, SERVER_ORIGIN } from "../support/browser/origins";
 import { dragLookAheadStrip, locateOnToday, startAmbientMode } from "../support/browser/todayPage";
 import { expect } from "./fixtures";
@@ -36,7 +36,7 @@ async function visitSubscreen(page, name, performActions = async () => {}) {
 async function visitPlaces(page) {
   await openTab(page, "Places");
   await pressButton(page, "Add a place");
-  await page.getByRole("textbox", { name: "City or town" }).fill("Ocracoke");
+  await locateSearchField(page).fill("Ocracoke");
   await pressButton(page, "Ocracoke, North Carolina, United States");
   await page.getByTestId("place-row").getByText("Ocracoke", { exact: true }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Our cottage");

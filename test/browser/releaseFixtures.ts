@@ -1,9 +1,9 @@
 import { startProviders } from "@/dev/providers/providers";
-import { buildEnvironment } from "../server/support/environment";
-import { buildReleaseServer, startReleaseServer } from "../server/support/releaseServer";
 import { createAppDriver } from "../support/browser/appDriver";
 import { startFileServer } from "../support/browser/fileServer";
 import { APP_ORIGIN } from "../support/browser/origins";
+import { buildEnvironment } from "../support/server/environment";
+import { buildReleaseServer, startReleaseServer } from "../support/server/releaseServer";
 import { test } from "./fixtures";
 
 /** Returns a `test` whose server is the built one, in its own process and on the system clock. */

@@ -1,4 +1,4 @@
-import { pressButton } from "../support/browser/controls";
+import { locateSearchField, pressButton } from "../support/browser/controls";
 import { buildSeedPlaces, DENVER, NEWPORT } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
 
@@ -10,7 +10,7 @@ function locateResults(page) {
 }
 
 async function typeQuery(page, text: string) {
-  await page.getByRole("textbox", { name: "City or town" }).fill(text);
+  await locateSearchField(page).fill(text);
 }
 
 /** Returns a live list of the queries that reach the server. */

@@ -1,4 +1,4 @@
-import { pressButton } from "../support/browser/controls";
+import { locateSearchField, pressButton } from "../support/browser/controls";
 import { locateOnToday } from "../support/browser/todayPage";
 import { DENVER, TOKYO } from "../support/seedPlaces";
 import { expect, test } from "./fixtures";
@@ -70,7 +70,7 @@ test("a place from a newer version is reported and kept", async ({ page }) => {
 test("a place added to full storage is saved by Try again", async ({ page }) => {
   await fillStorage(page);
   await pressButton(page, "Add a place");
-  await page.getByRole("textbox", { name: "City or town" }).fill("Paris");
+  await locateSearchField(page).fill("Paris");
   await page
     .getByRole("button", { name: /^Paris, .*France$/ })
     .first()

@@ -1,5 +1,6 @@
 import { NOAA_FAULTS } from "@/dev/providers/controls";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
+import { locateDialogs } from "../support/browser/controls";
 import { NOAA_ORIGIN } from "../support/browser/origins";
 import { locateOnToday } from "../support/browser/todayPage";
 import { buildTideReport } from "../support/reportFixtures";
@@ -51,7 +52,7 @@ for (const failure of NOAA_FAILURES) {
     await backend.updateControls({ noaa: failure });
     await openAndWaitForRetry(page, app);
     await expect(locateOnToday(page, "tide-line")).toContainText(CACHED_TIDE_TEXT);
-    await expect(page.getByRole("dialog").or(page.getByRole("alertdialog"))).toHaveCount(0);
+    await expect(locateDialogs(page)).toHaveCount(0);
 
     await backend.updateControls({ noaa: { fault: null, delayMs: 0 } });
     await expectAutomaticRecovery(page, app);

@@ -134,7 +134,7 @@ test("nothing animates while another tab is open", async ({ page, app }) => {
   await app.open("/", { places: [NEWPORT] });
   await expect.poll(() => countRunningAnimations(page)).toBeGreaterThan(0);
 
-  await page.getByRole("tab", { name: "Forecast" }).click();
+  await openTab(page, "Forecast");
 
   await expect.poll(() => countRunningAnimations(page)).toBe(0);
 });

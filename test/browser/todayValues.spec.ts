@@ -9,7 +9,7 @@ test.beforeEach(({ app }) => app.goOffline());
 // Each case: its name, the place, the instant, and the expected part of the overlay's text.
 const CLOCK_CASES = [
   ["midnight's hour is 00", UTRECHT, "2027-11-20T00:10+01:00", /00:1\dSat, Nov 20/],
-  ["the sun times turn at midnight", UTRECHT, "2027-11-20T00:10+01:00", /Sunrise 08:0[6-9]/],
+  ["the sun times change at midnight", UTRECHT, "2027-11-20T00:10+01:00", /Sunrise 08:0[6-9]/],
   ["a sunset after midnight has not passed", REYKJAVIK, "2027-06-21T12:00Z", /Sunset 00:0[2-6]/],
   ["a sunrise can lack a sunset", TROMSO, "2027-05-18T10:00Z", /01:0[0-3] · No sunset today/],
   ["the moon's name fits its percentage", DENVER, "2026-03-27T00:00Z", /Waxing gibbous 63%/],

@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { PNG } from "pngjs";
-import { pressButton } from "@/test/support/browser/controls";
-import { selectOption } from "@/test/support/browser/selectOption";
+import { pressButton, selectOption } from "@/test/support/browser/controls";
 import { DENVER, NEWPORT, TOKYO, TROMSO } from "@/test/support/seedPlaces";
 import { expect, test } from "./fixtures";
 

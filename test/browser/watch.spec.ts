@@ -5,7 +5,7 @@ import { getTideHeightM } from "@/almanac/tides/tideState";
 import { DAY_MS, HOUR_MS } from "@/utils/time";
 import { convertHeight } from "@/utils/units";
 import { readPublishedDocument } from "../support/browser/glanceDocument";
-import { generateTideReport } from "../support/glance";
+import { generateTideReport } from "../support/generatedReports";
 import { DENVER, NEWPORT } from "../support/seedPlaces";
 import { expect, START_TIME, test } from "./fixtures";
 

@@ -2,7 +2,8 @@ import type { Locator } from "@playwright/test";
 import { MIN_TEXT_SCALE } from "@/glance/layout";
 import { HOUR_MS } from "@/utils/time";
 import { COASTAL_PLACES } from "../support/coastalPlaces";
-import { buildTestState, generateWeatherReport } from "../support/glance";
+import { generateWeatherReport } from "../support/generatedReports";
+import { buildTestState } from "../support/glance";
 import { expect, START_TIME, test } from "./fixtures";
 
 test.use({ viewport: { width: 1500, height: 1100 }, contextOptions: { reducedMotion: "reduce" } });

@@ -1,5 +1,6 @@
 import { WEATHERKIT_FAULTS } from "@/dev/providers/controls";
 import { MINUTE_MS } from "@/utils/time";
+import { locateDialogs } from "../support/browser/controls";
 import { SERVER_ORIGIN } from "../support/browser/origins";
 import { locateOnToday } from "../support/browser/todayPage";
 import { DENVER } from "../support/seedPlaces";
@@ -19,7 +20,7 @@ async function expectCacheAfterFailedRefresh(page, app) {
 
   await expect(page.getByTestId("data-age")).toHaveText(/^Last updated 1:0\d PM$/);
   await expect(locateOnToday(page, "temperature")).toHaveText("72°F");
-  await expect(page.getByRole("dialog").or(page.getByRole("alertdialog"))).toHaveCount(0);
+  await expect(locateDialogs(page)).toHaveCount(0);
 }
 
 async function expectAutomaticRecovery(page, app) {

@@ -1,8 +1,7 @@
 import { WIDGET_FAMILIES } from "@/almanac/widgetConfig";
 import { selectWidget } from "@/glance/reader/selection";
 import { readPublishedDocument } from "@/test/support/browser/glanceDocument";
-import { openTab, pressButton } from "@/test/support/browser/controls";
-import { selectOption } from "@/test/support/browser/selectOption";
+import { openTab, pressButton, selectOption } from "@/test/support/browser/controls";
 import { resolveSurface } from "@/test/support/glance";
 import { DENVER, NEWPORT, TOKYO } from "@/test/support/seedPlaces";
 import { expect, test } from "./fixtures";

@@ -1,13 +1,13 @@
 import { expect, test } from "@jest/globals";
-import { fireEventAsync, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { buildSeedPlaces } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openTab } from "./openTab";
+import { openTab, performAccessibilityAction } from "./userActions";
 
-async function performAction(placeName, actionName) {
+async function performRowAction(placeName, actionName) {
   const row = await screen.findByRole("button", { name: placeName });
-  await fireEventAsync(row, "accessibilityAction", { nativeEvent: { actionName } });
+  await performAccessibilityAction(row, actionName);
 }
 
 function listPlaceNames() {
@@ -19,10 +19,10 @@ test("a screen reader edits the list of places without gestures", async () => {
   await bootApp(buildStorageEntries({ places: buildSeedPlaces(4) }));
   await openTab("Places");
 
-  await performAction("Place 1", "moveDown");
-  await performAction("Place 1", "moveDown");
-  await performAction("Place 3", "moveUp");
-  await performAction("Place 4", "delete");
+  await performRowAction("Place 1", "moveDown");
+  await performRowAction("Place 1", "moveDown");
+  await performRowAction("Place 3", "moveUp");
+  await performRowAction("Place 4", "delete");
 
   expect(listPlaceNames()).toEqual(["Place 3", "Place 2", "Place 1"]);
 });

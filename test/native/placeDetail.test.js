@@ -3,7 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { DENVER } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openTab } from "./openTab";
+import { openTab } from "./userActions";
 
 // gluestack's controls have one implementation for the phone and another for the browser.
 test("the phone's form controls edit a place", async () => {

@@ -6,7 +6,7 @@ import { buildWeatherReport } from "../support/reportFixtures";
 import { DENVER } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openTab } from "./openTab";
+import { openTab } from "./userActions";
 
 test("pulling down on Forecast fetches the weather", async () => {
   await bootApp(buildStorageEntries({ places: [DENVER] }));

@@ -6,7 +6,7 @@ import { buildTideReport, buildWeatherReport } from "../support/reportFixtures";
 import { NEWPORT } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openTab } from "./openTab";
+import { openTab } from "./userActions";
 
 test("every tab renders cached data without an error", async () => {
   const consoleError = jest.spyOn(console, "error");

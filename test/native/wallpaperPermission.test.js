@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { NEWPORT } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openFromSettings } from "./openFromSettings";
+import { openFromSettings } from "./userActions";
 
 jest.mock("expo-media-library", () => ({
   requestPermissionsAsync: async () => ({ granted: false }),

@@ -7,7 +7,7 @@ import { captureRef } from "react-native-view-shot";
 import { NEWPORT } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openFromSettings } from "./openFromSettings";
+import { openFromSettings } from "./userActions";
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 jest.mock("expo-media-library", () => ({

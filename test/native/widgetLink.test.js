@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { DENVER, NEWPORT, TOKYO } from "../support/seedPlaces";
 import { buildStorageEntries } from "../support/storageSeed";
 import { bootApp } from "./bootApp";
-import { openFromSettings } from "./openFromSettings";
+import { openFromSettings } from "./userActions";
 
 const addLinkListener = jest.spyOn(Linking, "addEventListener");
 

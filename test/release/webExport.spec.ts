@@ -4,7 +4,7 @@ import { PROJECT_DIRECTORY } from "@/dev/launcher/expoCli";
 import { expect } from "../browser/fixtures";
 import { extendWithReleaseServer } from "../browser/releaseFixtures";
 import { createTemporaryDirectory, exportApp } from "../support/browser/appExport";
-import { pressButton } from "../support/browser/controls";
+import { locateSearchField, pressButton } from "../support/browser/controls";
 import { locateOnToday } from "../support/browser/todayPage";
 import { NEWPORT } from "../support/seedPlaces";
 
@@ -28,7 +28,7 @@ test("a first run leads to Today, with weather and tide", async ({ page, app, ba
   await app.open();
 
   await pressButton(page, "Search a city");
-  await page.getByRole("textbox", { name: "City or town" }).fill("Newport, Oregon");
+  await locateSearchField(page).fill("Newport, Oregon");
   await pressButton(page, "Newport, Oregon, United States");
 
   await expect(locateOnToday(page, /^scene-coastal-/)).toBeVisible();

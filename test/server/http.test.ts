@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { startTestServer } from "./support/testServer";
+import { startTestServer } from "@/test/support/server/testServer";
 
 describe("CORS", () => {
   it.each([

@@ -1,6 +1,10 @@
 import { describe, expect, it } from "vitest";
+import {
+  DENVER_WEATHER_PATH,
+  NEWPORT_WEATHER_PATH,
+  startTestServer,
+} from "@/test/support/server/testServer";
 import { HOUR_MS } from "@/utils/time";
-import { DENVER_WEATHER_PATH, NEWPORT_WEATHER_PATH, startTestServer } from "./support/testServer";
 
 describe("rate limit", () => {
   const environment = { RATE_LIMIT_PER_MINUTE: "1" };

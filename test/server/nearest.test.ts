@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from "vitest";
 import { loadPlaceIndex, type PlaceIndex } from "@/server/places/placeIndex";
-import { startTestServer } from "./support/testServer";
+import { startTestServer } from "@/test/support/server/testServer";
 
 let placeIndex: PlaceIndex;
 

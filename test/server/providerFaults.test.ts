@@ -1,8 +1,12 @@
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { ProviderError } from "@/server/http/providerError";
 import { WeatherKitClient } from "@/server/weather/weatherKit.client";
+import {
+  DENVER_WEATHER_PATH,
+  NEWPORT_WEATHER_PATH,
+  startTestServer,
+} from "@/test/support/server/testServer";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
-import { DENVER_WEATHER_PATH, NEWPORT_WEATHER_PATH, startTestServer } from "./support/testServer";
 
 const FAILED = { statusCode: 502, message: "The weather provider request failed." };
 const UNAVAILABLE = { statusCode: 503, message: "Weather is temporarily unavailable." };

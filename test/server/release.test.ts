@@ -1,12 +1,12 @@
 import { spawnSync } from "node:child_process";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { type Providers, startProviders } from "@/dev/providers/providers";
-import { buildEnvironment } from "./support/environment";
+import { buildEnvironment } from "@/test/support/server/environment";
 import {
   buildReleaseServer,
   SERVER_BUNDLE_PATH,
   startReleaseServer,
-} from "./support/releaseServer";
+} from "@/test/support/server/releaseServer";
 
 describe("the built server", () => {
   let providers: Providers;

@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from "vitest";
 import { searchResultSchema } from "@/almanac/places/search";
 import { loadPlaceIndex, type PlaceIndex } from "@/server/places/placeIndex";
 import { searchTowns } from "@/server/places/searchTowns";
-import { startTestServer } from "./support/testServer";
+import { startTestServer } from "@/test/support/server/testServer";
 
 let placeIndex: PlaceIndex;
 

@@ -1,8 +1,12 @@
 import * as v from "valibot";
 import { describe, expect, it } from "vitest";
 import { weatherReportSchema } from "@/almanac/weather/report";
+import {
+  DENVER_WEATHER_PATH,
+  NEWPORT_WEATHER_PATH,
+  startTestServer,
+} from "@/test/support/server/testServer";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
-import { DENVER_WEATHER_PATH, NEWPORT_WEATHER_PATH, startTestServer } from "./support/testServer";
 
 describe("GET /v1/weather", () => {
   it("returns a report of 48 hours and 7 days that the app's schema accepts", async () => {

@@ -1,7 +1,8 @@
 import type { Place } from "@/almanac/places/place";
 import type { WeatherOverrides } from "@/dev/providers/weatherModel";
 import { getLocationKey } from "@/services/store/selectors";
-import { buildTestState, generateWeatherReport } from "./glance";
+import { generateWeatherReport } from "./generatedReports";
+import { buildTestState } from "./glance";
 import type { StorageSeed } from "./storageSeed";
 
 /** Builds the storage of a user whose `places` all have full reports, fetched at `fetchTime`. */

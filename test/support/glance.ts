@@ -3,27 +3,17 @@ import { deflateRawSync } from "node:zlib";
 import type { Place } from "@/almanac/places/place";
 import type { Preferences } from "@/almanac/preferences";
 import type { TideReport } from "@/almanac/tides/report";
-import type { TideStation } from "@/almanac/tides/station";
 import type { WeatherReport } from "@/almanac/weather/report";
 import type { WidgetConfig } from "@/almanac/widgetConfig";
-import { listPredictionRows } from "@/dev/providers/tideModel";
-import {
-  buildCurrentWeather,
-  buildDailyForecast,
-  buildHourlyForecast,
-} from "@/dev/providers/weatherKitDataSets";
-import type { WeatherOverrides } from "@/dev/providers/weatherModel";
 import type { GlanceDocument } from "@/glance/document";
 import type { ResolvedNode } from "@/glance/layout";
 import { LAYOUTS, type LayoutId } from "@/glance/layouts/catalog";
 import { resolveLayout, type GlanceRequest } from "@/glance/reader/resolveLayout";
-import { parseWeatherResponse } from "@/server/weather/weatherKitResponse";
-import { parseCurve, parseExtremes } from "@/services/adapters/noaaParsers";
 import { buildContent } from "@/services/glance/publishDocument";
 import { getLocationKey } from "@/services/store/selectors";
 import { createAppStore, type StoredState } from "@/services/store/state";
-import { DAY_MS, HOUR_MS } from "@/utils/time";
 import { UNITS_BY_SYSTEM } from "@/utils/units";
+import { generateTideReport, generateWeatherReport } from "./generatedReports";
 
 export interface GlanceFixture {
   places: Place[];
@@ -35,53 +25,6 @@ export interface GlanceFixture {
   /** Each replaces the generated report of every place; null leaves the cache empty. */
   weather?: WeatherReport | null;
   tides?: TideReport | null;
-}
-
-/** Returns the WeatherKit stand-in's weather, as the server parses it. */
-export function generateWeatherReport(
-  place: Place,
-  now: number,
-  overrides: Partial<WeatherOverrides> = {},
-): WeatherReport {
-  const request = {
-    observer: place,
-    now,
-    currentLifetimeMs: HOUR_MS,
-    hourlyStart: now,
-    hourlyEnd: now + 48 * HOUR_MS,
-    overrides: { conditionCode: null, tempOffsetC: 0, ...overrides },
-    attributionUrl: "https://weather.example/legal",
-  };
-  const body = {
-    currentWeather: buildCurrentWeather(request),
-    forecastHourly: buildHourlyForecast(request),
-    forecastDaily: buildDailyForecast(request),
-  };
-  const { current, hourly, daily, legalUrl } = parseWeatherResponse(body, place.timezone);
-  return {
-    current: { ...current, fetchedAt: new Date(now).toISOString() },
-    hourly,
-    daily,
-    attribution: { serviceName: "Sample weather", legalUrl, logoUrl: null },
-  };
-}
-
-/** Returns the NOAA stand-in's predictions for a real station, as the app parses them. */
-export async function generateTideReport(station: TideStation, now: number): Promise<TideReport> {
-  const startTime = Math.floor(now / DAY_MS - 1) * DAY_MS;
-  const range = { start: new Date(startTime), end: new Date(startTime + 8 * DAY_MS) };
-  const generateBody = async (isExtremes: boolean) => ({
-    predictions: await listPredictionRows({
-      ...range,
-      stationId: station.id,
-      datum: "MLLW",
-      isExtremes,
-    }),
-  });
-  return {
-    extremes: parseExtremes(await generateBody(true)),
-    curve: station.type === "reference" ? parseCurve(await generateBody(false)) : null,
-  };
 }
 
 export async function buildTestState(fixture: GlanceFixture): Promise<StoredState> {

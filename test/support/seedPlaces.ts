@@ -56,6 +56,16 @@ export const BEACH_HAVEN: Place = {
   },
 };
 
+export const BOSTON: Place = {
+  ...DENVER,
+  id: "boston",
+  name: "Boston",
+  region: "Massachusetts",
+  lat: 42.36,
+  lon: -71.06,
+  timezone: "America/New_York",
+};
+
 export const TOKYO: Place = {
   ...DENVER,
   id: "tokyo",
@@ -84,6 +94,7 @@ function buildForeignPlace(name: string, lat: number, lon: number, timezone: str
 
 export const APIA = buildForeignPlace("Apia", -13.83, -171.76, "Pacific/Apia");
 export const REYKJAVIK = buildForeignPlace("Reykjavík", 64.15, -21.94, "Atlantic/Reykjavik");
+export const SYDNEY = buildForeignPlace("Sydney", -33.87, 151.21, "Australia/Sydney");
 export const UTRECHT = buildForeignPlace("Utrecht", 52.09, 5.12, "Europe/Amsterdam");
 export const WELLINGTON = buildForeignPlace("Wellington", -41.29, 174.78, "Pacific/Auckland");
 

@@ -1,6 +1,7 @@
 import { getTideHeightM } from "@/almanac/tides/tideState";
 import { COASTAL_PLACES } from "@/test/support/coastalPlaces";
-import { buildTestDocument, generateTideReport } from "@/test/support/glance";
+import { generateTideReport } from "@/test/support/generatedReports";
+import { buildTestDocument } from "@/test/support/glance";
 import { BEACH_HAVEN } from "@/test/support/seedPlaces";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
 

@@ -21,8 +21,8 @@ export async function recordFrameIntervalsMs(page, action) {
 }
 
 export function summarizeFrames(name, intervalsMs) {
-  const timelyCount = intervalsMs.filter((intervalMs) => intervalMs <= FRAME_BUDGET_MS).length;
-  const measured = (100 * timelyCount) / intervalsMs.length;
+  const inBudgetCount = intervalsMs.filter((intervalMs) => intervalMs <= FRAME_BUDGET_MS).length;
+  const measured = (100 * inBudgetCount) / intervalsMs.length;
   return [
     { name: `${name}, frames`, measured: intervalsMs.length, unit: "" },
     { name: `${name}, within ${FRAME_BUDGET_MS} ms`, measured, unit: "%", atLeast: 95 },
@@ -30,7 +30,7 @@ export function summarizeFrames(name, intervalsMs) {
   ];
 }
 
-/** Drags across `box` at a finger's pace: the next move does not wait for the page. */
+/** Drags across `box` in real time: the next move does not wait for the page. */
 export async function dragPointer(session, box, { startFraction, endFraction, durationMs }) {
   const dispatchEvent = (type, progress) =>
     session.send("Input.dispatchMouseEvent", {

@@ -2,10 +2,8 @@ import { expect, test } from "vitest";
 import { describeMoon } from "@/almanac/labels";
 import { getMoonPhaseName, getMoonState } from "@/almanac/sky/moon";
 import { findNextSyzygy, getMoonRiseSet } from "@/almanac/sky/moonEvents";
+import { BOSTON, SYDNEY } from "@/test/support/seedPlaces";
 import { getLocalDate, MINUTE_MS } from "@/utils/time";
-
-const BOSTON = { lat: 42.36, lon: -71.06, timezone: "America/New_York" };
-const SYDNEY = { lat: -33.87, lon: 151.21, timezone: "Australia/Sydney" };
 
 test.each([
   ["2026-03-27T00:00Z", "Waxing gibbous 63%"],

@@ -5,12 +5,7 @@ import { describeSunTimes } from "@/almanac/labels";
 import { getSolarPhase, getSunState } from "@/almanac/sky/sun";
 import { getDisplayedSunTimes } from "@/almanac/sky/sunTimes";
 import { buildFormatOptions } from "@/test/support/formatOptions";
-import { NEWPORT, TROMSO } from "@/test/support/seedPlaces";
-
-const WELLINGTON = { lat: -41.29, lon: 174.78, timezone: "Pacific/Auckland" };
-const UTRECHT = { lat: 52.09, lon: 5.12, timezone: "Europe/Amsterdam" };
-const APIA = { lat: -13.83, lon: -171.76, timezone: "Pacific/Apia" };
-const REYKJAVIK = { lat: 64.15, lon: -21.94, timezone: "Atlantic/Reykjavik" };
+import { APIA, NEWPORT, REYKJAVIK, TROMSO, UTRECHT, WELLINGTON } from "@/test/support/seedPlaces";
 
 function parseLocalTime(observer, localTime) {
   return DateTime.fromISO(localTime, { zone: observer.timezone }).toMillis();

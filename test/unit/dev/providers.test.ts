@@ -2,11 +2,10 @@ import { generateKeyPair, importPKCS8, SignJWT } from "jose";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { createControlClient } from "@/dev/providers/controlClient";
 import { startProviders } from "@/dev/providers/providers";
+import { TOKYO, TROMSO } from "@/test/support/seedPlaces";
 
 const NOW = Date.parse("2027-01-07T22:00:00Z");
 const NOW_SECONDS = NOW / 1000;
-const TOKYO = { lat: 35.68, lon: 139.69, timezone: "Asia/Tokyo" };
-const TROMSO = { lat: 69.65, lon: 18.96, timezone: "Europe/Oslo" };
 
 let providers;
 

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { getGlanceDrawing, getGlancePalette, SCENE_FRAMES } from "@/glance/art";
-import { buildTestDocument, generateWeatherReport, resolveSurface } from "@/test/support/glance";
+import { generateWeatherReport } from "@/test/support/generatedReports";
+import { buildTestDocument, resolveSurface } from "@/test/support/glance";
 import { getMinWhiteContrast, renderPixels } from "@/test/support/pixels";
 import { DENVER } from "@/test/support/seedPlaces";
 import { HOUR_MS } from "@/utils/time";

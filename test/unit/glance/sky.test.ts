@@ -2,17 +2,19 @@ import { expect, test } from "vitest";
 import { getMoment } from "@/almanac/moment";
 import { getPaletteKey } from "@/scenes/keyPalettes";
 import { getPositionNumbers } from "@/scenes/numbers";
-import { buildTestDocument, generateWeatherReport, resolveSurface } from "@/test/support/glance";
-import { APIA, DENVER, REYKJAVIK, TROMSO, UTRECHT, WELLINGTON } from "@/test/support/seedPlaces";
+import { generateWeatherReport } from "@/test/support/generatedReports";
+import { buildTestDocument, resolveSurface } from "@/test/support/glance";
+import {
+  APIA,
+  BOSTON,
+  REYKJAVIK,
+  SYDNEY,
+  TROMSO,
+  UTRECHT,
+  WELLINGTON,
+} from "@/test/support/seedPlaces";
 import { toRadians } from "@/utils/math";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
-
-function createPlace(lat: number, lon: number, timezone: string) {
-  return { ...DENVER, lat, lon, timezone };
-}
-
-const BOSTON = createPlace(42.36, -71.06, "America/New_York");
-const SYDNEY = createPlace(-33.87, 151.21, "Australia/Sydney");
 
 /** Resolves a layout at `time` from a document that is two days old. */
 async function resolveAt(layoutId, place, time: string) {

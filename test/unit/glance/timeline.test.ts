@@ -7,7 +7,8 @@ import {
   planTimeline,
   TIMELINE_LIMITS,
 } from "@/glance/reader/timeline";
-import { buildTestDocument, generateTideReport, resolveSurface } from "@/test/support/glance";
+import { generateTideReport } from "@/test/support/generatedReports";
+import { buildTestDocument, resolveSurface } from "@/test/support/glance";
 import { DENVER, NEWPORT } from "@/test/support/seedPlaces";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { buildTestDocument, generateWeatherReport, resolveSurface } from "@/test/support/glance";
+import { generateWeatherReport } from "@/test/support/generatedReports";
+import { buildTestDocument, resolveSurface } from "@/test/support/glance";
 import { DENVER, TOKYO } from "@/test/support/seedPlaces";
 import { formatTemperature } from "@/utils/format";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";

@@ -8,11 +8,8 @@ import {
 } from "@/dev/contactSheets/samples";
 import { getSceneNumbers, getWeatherNumbers } from "@/scenes/numbers";
 import { getWeatherStyle } from "@/scenes/weatherStyles";
+import { NEWPORT, BOSTON, SYDNEY } from "@/test/support/seedPlaces";
 import { toRadians } from "@/utils/math";
-
-const NEWPORT = { lat: 44.64, lon: -124.05, timezone: "America/Los_Angeles" };
-const BOSTON = { lat: 42.36, lon: -71.06, timezone: "America/New_York" };
-const SYDNEY = { lat: -33.87, lon: 151.21, timezone: "Australia/Sydney" };
 
 function getNumbersWithoutReports(observer, time) {
   return getSceneNumbers(
