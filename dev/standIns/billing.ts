@@ -15,9 +15,9 @@ export const standInBilling: Billing = {
   },
 
   getEntitlement: async () => (await queryAppStore()).entitlement,
-  restorePurchase: async () => (await queryAppStore()).entitlement,
+  restore: async () => (await queryAppStore()).entitlement,
 
-  async purchaseUnlock() {
+  async purchase() {
     const { purchaseResult } = await queryAppStore();
     if (purchaseResult === "failed") throw new Error('purchaseResult is "failed"');
     if (purchaseResult !== "cancelled") await updatePhoneControls({ entitlement: purchaseResult });

@@ -94,7 +94,7 @@ export class ExpoBilling implements Billing {
     return "purchased";
   }
 
-  async purchaseUnlock(): Promise<Entitlement | "cancelled"> {
+  async purchase(): Promise<Entitlement | "cancelled"> {
     const sdk = await this.connectSdk();
     let purchase: ExpoIap.Purchase;
     try {
@@ -111,7 +111,7 @@ export class ExpoBilling implements Billing {
     throw new Error(`The purchase is not valid; its purchaseState is "${purchase.purchaseState}"`);
   }
 
-  async restorePurchase(): Promise<Entitlement | "cancelled"> {
+  async restore(): Promise<Entitlement | "cancelled"> {
     const sdk = await this.connectSdk();
     try {
       await sdk.restorePurchases();

@@ -7,9 +7,9 @@ export interface Billing {
   getPrice(): Promise<string>;
   /** Shows no prompt. May resolve from the device's cache without reaching the app store. */
   getEntitlement(): Promise<Entitlement>;
-  purchaseUnlock(): Promise<Entitlement | "cancelled">;
+  purchase(): Promise<Entitlement | "cancelled">;
   /** May show the app store's sign-in prompt. */
-  restorePurchase(): Promise<Entitlement | "cancelled">;
+  restore(): Promise<Entitlement | "cancelled">;
   /** Sets the listener for completed purchases, including a pending one that completes later. */
   observePurchase(listener: () => void): void;
 }

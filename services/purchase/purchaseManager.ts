@@ -49,13 +49,13 @@ export class PurchaseManager {
   }
 
   async purchaseUnlock(): Promise<PurchaseOutcome> {
-    const outcome = await this.billing.purchaseUnlock().catch(() => "purchaseFailed" as const);
+    const outcome = await this.billing.purchase().catch(() => "purchaseFailed" as const);
     if (outcome === "purchased") this.setPurchased(true);
     return outcome;
   }
 
   async restorePurchase(): Promise<PurchaseOutcome> {
-    const outcome = await this.billing.restorePurchase().catch(() => "restoreFailed" as const);
+    const outcome = await this.billing.restore().catch(() => "restoreFailed" as const);
     if (outcome === "purchased") this.setPurchased(true);
     return outcome;
   }

@@ -21,7 +21,7 @@ beforeEach(() => {
 /** Buys the unlock. `emitEvents` runs after `requestPurchase` has resolved. */
 function runPurchase(emitEvents) {
   sdk.requestPurchase.mockImplementationOnce(async () => void setTimeout(emitEvents));
-  return billing.purchaseUnlock();
+  return billing.purchase();
 }
 
 describe("connection", () => {
@@ -101,7 +101,7 @@ describe("purchase", () => {
 
   test("a cancellation that arrives only as a rejection is recognized", async () => {
     sdk.requestPurchase.mockRejectedValue(buildIapError("user-cancelled"));
-    expect(await billing.purchaseUnlock()).toBe("cancelled");
+    expect(await billing.purchase()).toBe("cancelled");
   });
 
   test("an already owned product is a purchase", async () => {
@@ -176,16 +176,16 @@ describe("restore", () => {
     sdk.restorePurchases.mockImplementation(async () => {
       sdk.getAvailablePurchases.mockResolvedValue([APPLE_PURCHASE]);
     });
-    expect(await billing.restorePurchase()).toBe("purchased");
+    expect(await billing.restore()).toBe("purchased");
   });
 
   test("a dismissed sign-in prompt is a cancellation", async () => {
     sdk.restorePurchases.mockRejectedValue(buildIapError("user-cancelled"));
-    expect(await billing.restorePurchase()).toBe("cancelled");
+    expect(await billing.restore()).toBe("cancelled");
   });
 
   test("a failed sync is an error, not an absent purchase", async () => {
     sdk.restorePurchases.mockRejectedValue(buildIapError("sync-error"));
-    await expect(billing.restorePurchase()).rejects.toMatchObject({ code: "sync-error" });
+    await expect(billing.restore()).rejects.toMatchObject({ code: "sync-error" });
   });
 });

@@ -16,8 +16,8 @@ async function startTestApp({ purchased }) {
   const billing = {
     getPrice: vi.fn(async () => "$4.99"),
     getEntitlement: vi.fn(async () => "notPurchased"),
-    purchaseUnlock: vi.fn(async () => "purchased"),
-    restorePurchase: vi.fn(async () => "notPurchased"),
+    purchase: vi.fn(async () => "purchased"),
+    restore: vi.fn(async () => "notPurchased"),
     observePurchase: (listener) => (billing.emitPurchase = listener),
   };
   const services = { ...createFakeServices({ preferences: { purchased } }), billing };
@@ -60,7 +60,7 @@ test("a purchase event unlocks at once", async () => {
 
 test.each(["pending", "cancelled"])("a %s purchase unlocks nothing", async (outcome) => {
   const { billing, purchaseManager, isPurchased } = await startTestApp({ purchased: false });
-  billing.purchaseUnlock.mockResolvedValue(outcome);
+  billing.purchase.mockResolvedValue(outcome);
   await purchaseManager.purchaseUnlock();
   expect(isPurchased()).toBe(false);
 });
