@@ -28,10 +28,10 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowed]) => ({
   ),
 }));
 
-const entryZone = { target: ["index.ts", "start.tsx", "AppRoot.tsx"], from: ["dev", "test"] };
+const entryZone = { target: ["index.ts", "start.tsx"], from: ["dev", "test"] };
 
 const adapterZone = {
-  target: ["start.tsx", "AppRoot.tsx", "contexts", "services/*.ts", "services/!(adapters)/**"],
+  target: ["start.tsx", "contexts", "services/*.ts", "services/!(adapters)/**"],
   from: ["services/adapters", "modules"],
   message: "Only entry points import adapters.",
 };

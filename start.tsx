@@ -1,11 +1,16 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { AppShell } from "@/components/launch/AppShell";
+import { RuntimeContext } from "@/contexts/RuntimeContext";
 import { startRuntime, type Runtime } from "@/services/runtime";
 import type { Services } from "@/services/services";
-import { AppRoot } from "./AppRoot";
 
 export function startApp(services: Services): Runtime {
   const runtime = startRuntime(services);
-  registerRootComponent(() => <AppRoot runtime={runtime} />);
+  registerRootComponent(() => (
+    <RuntimeContext value={runtime}>
+      <AppShell />
+    </RuntimeContext>
+  ));
   return runtime;
 }

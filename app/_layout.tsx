@@ -1,13 +1,9 @@
-import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular";
-import { useFonts } from "expo-font";
 import { Stack, type ErrorBoundaryProps } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { ErrorScreen } from "@/components/ErrorScreen";
+import { useHideLaunchScreen } from "@/components/launch/useHideLaunchScreen";
 import { StorageNotice } from "@/components/StorageNotice";
-import { COLORS, FONT_FAMILY } from "@/components/theme";
-import { usePreloadLazyComponents } from "@/components/useLazyComponents";
-import { useFinishLoadAfterPaint } from "@/contexts/useFinishLoadAfterPaint";
+import { COLORS } from "@/components/theme";
 import { useStorageStatus } from "@/contexts/useStorageStatus";
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -15,20 +11,16 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 }
 
 export default function RootLayout() {
-  // Native builds embed the font, so the first render does not wait for this.
-  useFonts({ [FONT_FAMILY]: PublicSans_400Regular });
-  usePreloadLazyComponents();
-  useFinishLoadAfterPaint();
+  useHideLaunchScreen();
   const { loadStatus, retryLoad } = useStorageStatus();
 
   return (
     <View style={styles.root}>
-      <StatusBar style="light" />
       <StorageNotice />
       {loadStatus === "failed" && (
         <ErrorScreen title="Couldn’t open your saved data" onRetry={retryLoad} />
       )}
-      {(loadStatus === "partial" || loadStatus === "loaded") && (
+      {loadStatus === "loaded" && (
         <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen

@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { ScenesScreen } from "@/components/sceneChoice/ScenesScreen";
 
 export default function ScenesRoute() {
-  const { ScenesScreen } = useLazyComponents();
   return <ScenesScreen />;
 }

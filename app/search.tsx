@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { SearchScreen } from "@/components/search/SearchScreen";
 
 export default function SearchRoute() {
-  const { SearchScreen } = useLazyComponents();
   return <SearchScreen />;
 }

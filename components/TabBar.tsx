@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AppPressable } from "./AppPressable";
 import { Icon } from "./Icon";
-import { COLORS, MAX_COLUMN_WIDTH, scaleSize } from "./theme";
+import { COLORS, MAX_COLUMN_WIDTH, scaleSize, TAB_BAR_HEIGHT } from "./theme";
 
 const TABS = [
   { routeName: "index", label: "Today", icon: landscapeIcon },
@@ -20,9 +20,6 @@ const TABS = [
 // iOS has no traits for "tablist" and "tab". To VoiceOver, a tab is a button in a tab bar.
 const TAB_LIST_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
-
-/** Excludes the bottom safe-area inset. */
-export const TAB_BAR_HEIGHT = scaleSize(56);
 
 interface TabBarProps {
   activeRouteName: string | undefined;

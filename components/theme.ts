@@ -38,3 +38,5 @@ export const SPACING = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 560;
+/** Excludes the bottom safe-area inset. */
+export const TAB_BAR_HEIGHT = scaleSize(56);

@@ -1,5 +1,5 @@
 import { LocatingScreen } from "@/components/LocatingScreen";
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { ForecastScreen } from "@/components/forecast/ForecastScreen";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 import { useActivePlace } from "@/contexts/usePlaces";
 
@@ -12,7 +12,6 @@ export default function ForecastRoute() {
 }
 
 function ForecastTab() {
-  const { ForecastScreen } = useLazyComponents();
   const place = useActivePlace();
   return place ? <ForecastScreen place={place} /> : <LocatingScreen title="Forecast" />;
 }

@@ -1,8 +1,7 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { PlacesScreen } from "@/components/places/PlacesScreen";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 
 export default function PlacesRoute() {
-  const { PlacesScreen } = useLazyComponents();
   return (
     <TabRuntimeProvider>
       <PlacesScreen />

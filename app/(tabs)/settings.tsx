@@ -1,8 +1,7 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { SettingsScreen } from "@/components/settings/SettingsScreen";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 
 export default function SettingsRoute() {
-  const { SettingsScreen } = useLazyComponents();
   return (
     <TabRuntimeProvider>
       <SettingsScreen />

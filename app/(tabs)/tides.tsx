@@ -1,5 +1,5 @@
 import { LocatingScreen } from "@/components/LocatingScreen";
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { TidesScreen } from "@/components/tides/TidesScreen";
 import { TabRuntimeProvider } from "@/contexts/TabRuntimeProvider";
 import { useActivePlace } from "@/contexts/usePlaces";
 
@@ -12,7 +12,6 @@ export default function TidesRoute() {
 }
 
 function TidesTab() {
-  const { TidesScreen } = useLazyComponents();
   const place = useActivePlace();
   return place ? <TidesScreen place={place} /> : <LocatingScreen title="Tides" />;
 }

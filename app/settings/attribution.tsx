@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { AttributionScreen } from "@/components/settings/AttributionScreen";
 
 export default function AttributionRoute() {
-  const { AttributionScreen } = useLazyComponents();
   return <AttributionScreen />;
 }

@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { BrightnessScreen } from "@/components/settings/BrightnessScreen";
 
 export default function BrightnessRoute() {
-  const { BrightnessScreen } = useLazyComponents();
   return <BrightnessScreen />;
 }

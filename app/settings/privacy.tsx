@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { PrivacyScreen } from "@/components/settings/PrivacyScreen";
 
 export default function PrivacyRoute() {
-  const { PrivacyScreen } = useLazyComponents();
   return <PrivacyScreen />;
 }

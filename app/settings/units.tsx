@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { UnitsScreen } from "@/components/settings/UnitsScreen";
 
 export default function UnitsRoute() {
-  const { UnitsScreen } = useLazyComponents();
   return <UnitsScreen />;
 }

@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { SavedWallpaperScreen } from "@/components/wallpaper/SavedWallpaperScreen";
 
 export default function SavedWallpaperRoute() {
-  const { SavedWallpaperScreen } = useLazyComponents();
   return <SavedWallpaperScreen />;
 }

@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { WallpaperStudioScreen } from "@/components/wallpaper/WallpaperStudioScreen";
 
 export default function WallpaperStudioRoute() {
-  const { WallpaperStudioScreen } = useLazyComponents();
   return <WallpaperStudioScreen />;
 }

@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { EditWidgetScreen } from "@/components/widgets/EditWidgetScreen";
 
 export default function EditWidgetRoute() {
-  const { EditWidgetScreen } = useLazyComponents();
   return <EditWidgetScreen />;
 }

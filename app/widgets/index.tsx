@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { WidgetSetupScreen } from "@/components/widgets/WidgetSetupScreen";
 
 export default function WidgetSetupRoute() {
-  const { WidgetSetupScreen } = useLazyComponents();
   return <WidgetSetupScreen />;
 }

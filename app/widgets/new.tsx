@@ -1,6 +1,5 @@
-import { useLazyComponents } from "@/components/useLazyComponents";
+import { NewWidgetScreen } from "@/components/widgets/NewWidgetScreen";
 
 export default function NewWidgetRoute() {
-  const { NewWidgetScreen } = useLazyComponents();
   return <NewWidgetScreen />;
 }

@@ -6,13 +6,12 @@ import type { Rect } from "@/scenes/drawing";
 import { getSceneNumbers } from "@/scenes/numbers";
 import { getScenePalette } from "@/scenes/palette";
 import { getSceneDrawing } from "@/scenes/sceneDrawing";
-import { importLazyComponents } from "../useLazyComponents";
 import { DrawingView } from "./DrawingView";
 import { useIsMotionAllowed } from "./useIsMotionAllowed";
 
 // Keeps Reanimated off the first paint.
 const AnimatedDrawing = lazy(async () => ({
-  default: (await importLazyComponents()).AnimatedDrawing,
+  default: (await import("../lazyComponents")).AnimatedDrawing,
 }));
 
 const NO_SCRIMS = { scrimOpacity: 0, precipitationScrimOpacity: 0 };

@@ -1,11 +1,8 @@
-import { lazy, Suspense, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import type { Place } from "@/almanac/places/place";
-import { importLazyComponents } from "../useLazyComponents";
+import { PagerGestures } from "./PagerGestures";
 import { usePagerOffset } from "./usePagerOffset";
-
-// Gesture Handler loads Reanimated, so both stay out of the first paint.
-const PagerGestures = lazy(async () => ({ default: (await importLazyComponents()).PagerGestures }));
 
 interface PlacePagerProps {
   places: Place[];
@@ -60,17 +57,14 @@ export function PlacePager({
             ),
         )}
       </Animated.View>
-      {settledIndex !== null && (
-        <Suspense>
-          <PagerGestures
-            {...pressProps}
-            hasPrevious={activeIndex > 0}
-            hasNext={activeIndex < places.length - 1}
-            onDrag={dragPage}
-            onStep={handleStep}
-          />
-        </Suspense>
-      )}
+
+      <PagerGestures
+        {...pressProps}
+        hasPrevious={activeIndex > 0}
+        hasNext={activeIndex < places.length - 1}
+        onDrag={dragPage}
+        onStep={handleStep}
+      />
     </>
   );
 }

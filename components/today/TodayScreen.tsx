@@ -1,19 +1,16 @@
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDeferredValue, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import type { Place } from "@/almanac/places/place";
 import { useIsScreenVisible } from "@/contexts/useIsScreenVisible";
 import { usePlaceActions, usePlaces } from "@/contexts/usePlaces";
 import { useUpdatePreferences } from "@/contexts/usePreferences";
-import { TAB_BAR_HEIGHT } from "../TabBar";
-import { useLayoutSize } from "../useLayoutSize";
 import { LookAheadProvider } from "./LookAheadProvider";
-import { getOverlayLayout } from "./overlayLayout";
 import { PageIndicator } from "./PageIndicator";
 import { PlacePage } from "./PlacePage";
 import { PlacePager } from "./PlacePager";
 import { TodayFooter } from "./TodayFooter";
+import { useTodayLayout } from "./useTodayLayout";
 
 export function TodayScreen({ activePlace }: { activePlace: Place }) {
   const places = usePlaces();
@@ -23,17 +20,7 @@ export function TodayScreen({ activePlace }: { activePlace: Place }) {
   // Deferred, so that another screen is painted before the scene's animations are paused.
   const isPlaying = useDeferredValue(isVisible);
   const [isOverlayShown, setIsOverlayShown] = useState(true);
-
-  const { width, height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const { size, handleLayout } = useLayoutSize({
-    width,
-    height: height - TAB_BAR_HEIGHT - insets.bottom,
-  });
-  const layout = useMemo(
-    () => getOverlayLayout(size, insets, fontScale),
-    [size, insets, fontScale],
-  );
+  const { size, layout, handleLayout } = useTodayLayout();
   const activeIndex = places.indexOf(activePlace);
 
   function handleTap() {

@@ -23,7 +23,7 @@ test.beforeEach(async ({ page, app }) => {
   await startAmbientMode(page);
 });
 
-test("for ten minutes the screen stays awake and the overlay shifts each minute", async ({
+test("acceptance 10: for ten minutes the screen stays awake and the overlay shifts each minute", async ({
   page,
   app,
 }) => {
