@@ -16,6 +16,8 @@ function startMetro(settings: Settings, serverUrl: string, providersUrl: string)
   const args = ["start", "--host", hostType, "--port", String(settings["app-port"])];
   const metro = spawnExpoCli(args, DEV_DIRECTORY, {
     REACT_NATIVE_PACKAGER_HOSTNAME: settings.host,
+    // Otherwise the page loads, then stays black while Metro compiles the lazy entry.
+    EXPO_NO_METRO_LAZY: "1",
     EXPO_PUBLIC_SERVER_URL: serverUrl,
     EXPO_PUBLIC_NOAA_URL: providersUrl,
   });
@@ -56,6 +58,8 @@ Ebbsky is running, with sample weather. Press Ctrl-C to stop.
   Workbench  ${appUrl}/workbench
   Server     ${serverUrl}
   Stand-ins  ${providers.url}
+
+The first page load compiles the app, which can take a minute.
 `);
 }
 
