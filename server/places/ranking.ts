@@ -30,9 +30,13 @@ export class Ranking {
     return this.entries.length === MAX_SEARCH_RESULT_COUNT;
   }
 
-  addTown(town: Town, score: number): void {
+  canAcceptScore(score: number): boolean {
     const lastScore = this.entries[MAX_SEARCH_RESULT_COUNT - 1]?.score ?? -Infinity;
-    if (score <= lastScore || score <= this.minScore) return;
+    return score > lastScore && score > this.minScore;
+  }
+
+  addTown(town: Town, score: number): void {
+    if (!this.canAcceptScore(score)) return;
 
     const displayKey = getDisplayKey(town);
     const duplicate = this.entries.find((entry) => entry.displayKey === displayKey);

@@ -22,6 +22,8 @@ const MIN_WORD_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** Approximate matches that score further below the best literal match are dropped. */
 const MAX_APPROXIMATE_SCORE_GAP = 1;
+/** The score of a town of 30 million. The slow fuzzy lookup is skipped when that cannot rank. */
+const MAX_ONE_EDIT_SCORE = Math.log10(30_000_000) + WEIGHTS.oneEdit;
 
 function rankTowns(
   ranking: Ranking,
@@ -66,7 +68,7 @@ function addApproximateMatches(
 ): void {
   for (const key of nameKeys) {
     const isWord = key.length >= MIN_WORD_LENGTH;
-    if (isWord) {
+    if (isWord && ranking.canAcceptScore(MAX_ONE_EDIT_SCORE)) {
       const towns = spellings.findWithinOneEdit(key).flatMap((match) => names.findExact(match));
       rankTowns(ranking, towns, WEIGHTS.oneEdit, qualifier);
     }
