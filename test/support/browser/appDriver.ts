@@ -1,7 +1,9 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { buildStorageEntries, type StorageSeed } from "../storageSeed";
 import type { Backend } from "./backend";
 import { APP_ORIGIN } from "./origins";
+
+const SEED_TIMEOUT_MS = 20_000;
 
 /** Controls the simulated device around the app: its storage, clock and connection. */
 export function createAppDriver(page: Page, backend: Backend) {
@@ -9,7 +11,15 @@ export function createAppDriver(page: Page, backend: Backend) {
 
   async function seedStorage(seed: StorageSeed) {
     const localStorage = buildStorageEntries(seed).map(([name, value]) => ({ name, value }));
-    await context.setStorageState({ cookies: [], origins: [{ origin: APP_ORIGIN, localStorage }] });
+    // Playwright writes from a temporary page, and Chromium commits those writes asynchronously.
+    await expect(async () => {
+      await context.setStorageState({
+        cookies: [],
+        origins: [{ origin: APP_ORIGIN, localStorage }],
+      });
+      const { origins } = await context.storageState();
+      expect(origins.flatMap((origin) => origin.localStorage)).toHaveLength(localStorage.length);
+    }).toPass({ timeout: SEED_TIMEOUT_MS });
   }
 
   return {
